@@ -49,6 +49,13 @@ module.exports = {
     createNodeProject('unit'),
     createNodeProject('engine'),
     createNodeProject('release'),
-    createReactNativeProject('phone'),
+    createReactNativeProject('phone', {
+      transform: {
+        '\\.(js|ts|tsx)$': [
+          'babel-jest',
+          {plugins: ['babel-plugin-transform-import-meta']},
+        ],
+      },
+    }),
   ],
 };

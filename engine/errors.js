@@ -18,7 +18,7 @@ export class EngineError extends Error {
 // FFmpeg, ONNX Runtime, Node, Android and iOS report these failures only as
 // text, each in its own words.
 const STORAGE_PATTERN =
-  /ENOSPC|EDQUOT|EFBIG|EROFS|no space left|enough space|out of space|quota exceeded|file too large|read-only file system/i;
+  /ENOSPC|EDQUOT|EFBIG|EROFS|no space left|enough space|out of space|quota exceeded|file too large|read-only file system|directory could not be created/i;
 const MEMORY_PATTERN =
   /ENOMEM|out ?of ?memory|bad_alloc|bad allocation|(failed to|cannot) allocate|allocation failed/i;
 

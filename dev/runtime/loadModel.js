@@ -1,11 +1,11 @@
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {Worker} from 'node:worker_threads';
-import {ensureGraph} from '../../models/graphCache.js';
+import {ensureGraphs, getGraphPath} from '../../models/graphCache.js';
 
 const WORKER_PATH = fileURLToPath(new URL('modelWorker.js', import.meta.url));
 
-export const loadModel = async (method, sessionOptions) => {
+export const loadModel = async (name, sessionOptions) => {
   const worker = new Worker(WORKER_PATH);
   const sendCommand = async (command, payload) => {
     worker.postMessage({command, payload});
@@ -17,8 +17,8 @@ export const loadModel = async (method, sessionOptions) => {
   };
 
   try {
-    const modelPath = await ensureGraph(method);
-    await sendCommand('load', {modelPath, sessionOptions});
+    await ensureGraphs();
+    await sendCommand('load', {modelPath: getGraphPath(name), sessionOptions});
   } catch (error) {
     await worker.terminate();
     throw error;
