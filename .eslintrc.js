@@ -20,6 +20,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: {es2021: true},
+  globals: {TextEncoder: 'readonly'},
   ignorePatterns: ['build/', '.data/', '!.*.js'],
   settings: {'import/ignore': ['node_modules']},
   rules: {
@@ -67,7 +68,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'src/**', 'engine/**', 'platform/**'],
+      files: ['./index.js', 'src/**', 'engine/**', 'platform/**'],
       rules: {'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES]},
     },
     {

@@ -6,8 +6,10 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@reduxjs',
   '@sayem314',
   'immer',
+  'p-limit',
   'react-native',
   'react-redux',
+  'yocto-queue',
 ];
 const transformIgnorePatterns = [
   `node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,

@@ -5,29 +5,39 @@ import {ensureGraphs, getGraphPath} from '../../models/graphCache.js';
 
 const WORKER_PATH = fileURLToPath(new URL('modelWorker.js', import.meta.url));
 
-export const loadModel = async (name, sessionOptions) => {
-  const worker = new Worker(WORKER_PATH);
-  const sendCommand = async (command, payload) => {
-    worker.postMessage({command, payload});
-    const [{result, errorMessage}] = await once(worker, 'message');
-    if (errorMessage !== undefined) {
-      throw new Error(errorMessage);
-    }
-    return result;
-  };
+// Workers are reused, never terminated: onnxruntime-node cannot be loaded again
+// once every thread that had loaded it has exited.
+const idleWorkers = [];
 
+const sendCommand = async (worker, command, payload) => {
+  worker.postMessage({command, payload});
+  const reply = once(worker, 'message');
+  // An idle worker must not keep the process alive.
+  worker.ref();
+  const [{result, errorMessage}] = await reply.finally(() => worker.unref());
+  if (errorMessage !== undefined) {
+    throw new Error(errorMessage);
+  }
+  return result;
+};
+
+export const loadModel = async (name, sessionOptions) => {
+  await ensureGraphs();
+  const worker = idleWorkers.pop() ?? new Worker(WORKER_PATH);
   try {
-    await ensureGraphs();
-    await sendCommand('load', {modelPath: getGraphPath(name), sessionOptions});
+    await sendCommand(worker, 'load', {
+      modelPath: getGraphPath(name),
+      sessionOptions,
+    });
   } catch (error) {
-    await worker.terminate();
+    idleWorkers.push(worker);
     throw error;
   }
   return {
-    run: feeds => sendCommand('run', feeds),
+    run: feeds => sendCommand(worker, 'run', feeds),
     release: async () => {
-      await sendCommand('release');
-      await worker.terminate();
+      await sendCommand(worker, 'release');
+      idleWorkers.push(worker);
     },
   };
 };

@@ -73,11 +73,10 @@ export const createLarkLayers = tensors => {
       const parts = suffixes.flatMap(suffix =>
         kinds.map(kind => addWeight(graph, `${name}.lstm.${kind}_${suffix}`)),
       );
-      const gates = graph.addReshape(graph.addNode('Concat', parts, {axis: 0}), [
-        parts.length,
-        GATE_ORDER.length,
-        -1,
-      ]);
+      const gates = graph.addReshape(
+        graph.addNode('Concat', parts, {axis: 0}),
+        [parts.length, GATE_ORDER.length, -1],
+      );
       const indices = graph.addIntegers(GATE_ORDER);
       const ordered = graph.addNode('Gather', [gates, indices], {axis: 1});
       return graph.addReshape(ordered, [suffixes.length, ...dims]);
@@ -141,10 +140,16 @@ export const createLarkLayers = tensors => {
       {axis: 1},
     );
     const groupSizes = groups.map(group => group.binCount * CHANNEL_COUNT);
-    const bands = graph.addSplit(compressed, 0, groupSizes).map((part, index) => {
-      const dims = [groups[index].bandCount, -1, TILE_FRAME_COUNT];
-      return addBandLinear(graph, `split.${index}`, graph.addReshape(part, dims));
-    });
+    const bands = graph
+      .addSplit(compressed, 0, groupSizes)
+      .map((part, index) => {
+        const dims = [groups[index].bandCount, -1, TILE_FRAME_COUNT];
+        return addBandLinear(
+          graph,
+          `split.${index}`,
+          graph.addReshape(part, dims),
+        );
+      });
     const bandMajor = graph.addNode('Concat', bands, {axis: 0});
     return graph.addTranspose(bandMajor, [2, 0, 1]);
   };

@@ -48,7 +48,8 @@ export const addLarkPass = (graph, layers, samples, windowSize) => {
   });
   const describeFeatures = value =>
     describeTiles(value, bandCount, featureCount);
-  const describeHidden = value => describeTiles(value, 1, bandCount, hiddenSize);
+  const describeHidden = value =>
+    describeTiles(value, 1, bandCount, hiddenSize);
   const describeSpectrum = value => ({
     value,
     dims: [binCount * CHANNEL_COUNT, TILE_FRAME_COUNT],
