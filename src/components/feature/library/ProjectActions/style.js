@@ -1,0 +1,6 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../constants/tokens';
+
+export default StyleSheet.create({
+  cover: {alignItems: 'center', marginBottom: spacing.sm},
+});
