@@ -33,11 +33,17 @@ const createPageMiddleware = async server => {
   const {createViteConfig} = await import('./viteConfig.js');
   const vite = await createServer(
     mergeConfig(createViteConfig(), {
-      server: {middlewareMode: true, hmr: {server}},
+      server: {middlewareMode: true, ws: {server}},
     }),
   );
   await vite.warmupRequest('/index.js');
   await vite.waitForRequestsIdle();
+  // On the first start, the libraries are still being bundled.
+  const {depsOptimizer} = vite.environments.client;
+  await depsOptimizer.scanProcessing;
+  await Promise.all(
+    depsOptimizer.metadata.depInfoList.map(dependency => dependency.processing),
+  );
   return vite.middlewares;
 };
 

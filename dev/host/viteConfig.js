@@ -22,6 +22,7 @@ const EXTENSIONS = [
 // These ship JSX or worklets in .js files, as the app does.
 const UNCOMPILED_PACKAGES =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler|toast-message)|@gorhom\/bottom-sheet)\//;
+const JSX_OR_WORKLET = /<\/|\/>|worklet|animated/i;
 
 const babelPlugin = {
   name: 'react-native-babel',
@@ -32,6 +33,7 @@ const babelPlugin = {
       !filename.includes('node_modules') && !id.startsWith('\0');
     if (
       !filename.endsWith('.js') ||
+      !JSX_OR_WORKLET.test(source) ||
       !(isAppFile || UNCOMPILED_PACKAGES.test(filename))
     ) {
       return null;
@@ -40,10 +42,13 @@ const babelPlugin = {
       filename,
       cwd: PROJECT_ROOT,
       configFile: false,
-      sourceMaps: true,
+      sourceMaps: isAppFile,
       plugins: [
         ['@babel/plugin-transform-react-jsx', {runtime: 'automatic'}],
-        'react-native-worklets/plugin',
+        [
+          'react-native-worklets/plugin',
+          {omitNativeOnlyData: true, disableSourceMaps: true},
+        ],
       ],
     });
     return {code, map};

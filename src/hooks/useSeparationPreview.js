@@ -1,71 +1,63 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
+import {ProjectStatus} from '../constants/statuses';
 import {useLiveTransport} from './useLiveTransport';
 import {useJobProgress} from './useSeparationJob';
 import {useStemTrack} from './useTracks';
 
 /**
- * Plays the instrumental while it is being made. It waits when it catches up
- * with the job, and goes on into the finished stem. Null with nothing to play.
+ * The transport of the instrumental while it is being made, or null with nothing
+ * to play. It waits when it catches up, and goes on into the finished stem.
  */
 export const useSeparationPreview = project => {
   const job = useJobProgress(project.id);
-  const [isStarved, setIsStarved] = useState(false);
-  const finishedStem = useStemTrack(
-    {stemUri: project.instrumentalUri},
-    project.status === 'separated',
-  );
-  const finishedTrack =
-    finishedStem.isPreparing || project.status !== 'separated'
-      ? null
-      : finishedStem.track;
-  const music = job
-    ? job.isCancelling
-      ? null
-      : job.previewTrack
-    : finishedTrack;
+  const isFinished = project.status === ProjectStatus.SEPARATED;
+  const isAbandoned = job ? job.isCancelling : !isFinished;
+  const stem = useStemTrack({stemUri: project.instrumentalUri}, isFinished);
+  const isStemReady = isFinished && stem.track?.uri === project.instrumentalUri;
 
+  // The last partial track keeps playing until the finished one is described.
+  const [music, setMusic] = useState(null);
+  const latestTrack = isStemReady ? stem.track : job?.previewTrack;
+  if (latestTrack && latestTrack !== music) {
+    setMusic(latestTrack);
+  }
+
+  const [exhaustedTrack, setExhaustedTrack] = useState(null);
   const transport = useLiveTransport(
     {music},
     {
       durationMs: project.durationMs,
       // A read fails when the job ends and its file is renamed or removed.
       onHalt: ({hasEnded, error}) =>
-        setIsStarved(Boolean(hasEnded || error) && !finishedTrack),
-      reportsErrors: Boolean(finishedTrack),
+        setExhaustedTrack((hasEnded || error) && !isStemReady ? music : null),
+      reportsErrors: isStemReady,
     },
   );
 
   const {play, pause, seek} = transport;
-  const lastMusicRef = useRef(music);
   useEffect(() => {
-    if (isStarved && music && music !== lastMusicRef.current) {
-      setIsStarved(false);
-      play();
-    }
-    lastMusicRef.current = music;
-  }, [isStarved, music, play]);
-
-  const isAbandoned = !job && project.status !== 'separated';
-  const isCancelling = job?.isCancelling;
-  useEffect(() => {
-    if (isAbandoned || isCancelling) {
-      setIsStarved(false);
+    if (isAbandoned) {
+      setExhaustedTrack(null);
       pause();
       seek(0);
+    } else if (exhaustedTrack && music !== exhaustedTrack) {
+      setExhaustedTrack(null);
+      play();
     }
-  }, [isAbandoned, isCancelling, pause, seek]);
+  }, [isAbandoned, exhaustedTrack, music, play, pause, seek]);
 
-  const isPlaying = transport.isPlaying || isStarved;
-  if (!isPlaying && !job?.previewTrack) {
+  const isWaiting = exhaustedTrack !== null;
+  const isPlaying = transport.isPlaying || isWaiting;
+  if (isAbandoned || !(isPlaying || job?.previewTrack)) {
     return null;
   }
   return {
     ...transport,
     isPlaying,
-    isWaiting: isStarved,
-    seek: positionMs => seek(Math.min(positionMs, music?.durationMs ?? 0)),
+    isWaiting,
+    seek: positionMs => seek(Math.min(positionMs, music.durationMs)),
     pause: () => {
-      setIsStarved(false);
+      setExhaustedTrack(null);
       return pause();
     },
   };

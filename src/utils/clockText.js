@@ -24,9 +24,13 @@ export const formatTimeLeft = remainingMs => {
     : `About ${Math.round(seconds / 60)} min left`;
 };
 
-export const formatDate = isoDate =>
-  new Date(isoDate).toLocaleDateString(undefined, {
+export const formatDate = isoDate => {
+  const date = new Date(isoDate);
+  const year =
+    date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+  return date.toLocaleDateString(undefined, {
     day: 'numeric',
     month: 'short',
-    year: 'numeric',
+    year,
   });
+};

@@ -76,7 +76,7 @@ export const createBlockStream = (
   };
 
   const scheduleEndFade = () => {
-    const endTime = getTime(getEndSample());
+    const endTime = Math.max(getTime(getEndSample()), getNextWindowTime());
     output.gain.setValueAtTime(1, endTime - EDGE_FADE_MS / 1000);
     output.gain.linearRampToValueAtTime(0, endTime);
   };

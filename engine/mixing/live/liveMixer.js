@@ -102,6 +102,10 @@ export const createLiveMixer = ({createAudioContext, engine}) => {
 
     /** Takes any of the keys of DEFAULT_SETTINGS, also while playing. */
     configure: changes => {
+      if (changes.music === null) {
+        cueMs = getPositionMs();
+        isSeekPending = true;
+      }
       settings = {...settings, ...changes};
       return reconcile();
     },

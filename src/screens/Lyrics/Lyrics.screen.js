@@ -103,7 +103,7 @@ const LyricsScreen = ({navigation, route}) => {
         <BlankSlate
           glyph="lyrics"
           title="No lyrics yet"
-          message="Type them in or import an .lrc or .txt file. Online lookup is switched in Settings."
+          message="Type them, import a file, or search online once lookup is on in Settings."
         />
       )}
       {lyrics?.synced && (

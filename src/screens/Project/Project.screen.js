@@ -6,6 +6,7 @@ import Section from '../../components/common/Section';
 import SeekStrip from '../../components/common/SeekStrip';
 import ProjectHero from '../../components/feature/project/ProjectHero';
 import ProjectOptions from '../../components/feature/project/ProjectOptions';
+import RedoRow from '../../components/feature/project/RedoRow';
 import SeparateButtons from '../../components/feature/project/SeparateButtons';
 import SeparationPanel from '../../components/feature/project/SeparationPanel';
 import StemRow from '../../components/feature/project/StemRow';
@@ -77,6 +78,9 @@ const ProjectScreen = ({navigation, route}) => {
             </Typography>
           )}
         </Section>
+      )}
+      {project.status === ProjectStatus.SEPARATED && (
+        <RedoRow project={project} />
       )}
     </ScreenFrame>
   );

@@ -3,6 +3,7 @@ import {colors, radii, spacing} from '../../../constants/tokens';
 
 export default StyleSheet.create({
   toast: {
+    pointerEvents: 'none',
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,

@@ -15,7 +15,11 @@ export default StyleSheet.create({
     borderWidth: 4,
     borderColor: colors.emberRim,
   },
-  secondary: {backgroundColor: colors.slabRaised},
+  secondary: {
+    borderWidth: 1,
+    borderColor: colors.groove,
+    backgroundColor: colors.slabRaised,
+  },
   destructive: {backgroundColor: colors.alarm},
   link: {
     minHeight: sizes.touchTarget,

@@ -35,12 +35,13 @@ const OffsetControl = ({take, onChange}) => {
           <RangeSlider
             label="Voice offset"
             valueText={valueText}
-            minimumValue={-MAX_VOICE_OFFSET_MS}
-            maximumValue={MAX_VOICE_OFFSET_MS}
+            maximumValue={2 * MAX_VOICE_OFFSET_MS}
             step={5}
             minimumTrackTintColor={colors.groove}
-            value={take.offsetMs}
-            onValueChange={offsetMs => onChange({offsetMs})}
+            value={take.offsetMs + MAX_VOICE_OFFSET_MS}
+            onValueChange={value =>
+              onChange({offsetMs: value - MAX_VOICE_OFFSET_MS})
+            }
           />
         </View>
         <Typography variant="meta" color="inkQuiet">

@@ -15,6 +15,7 @@ const StampPad = ({title, isDisabled, onTap}) => {
       role="button"
       aria-label={title}
       disabled={isDisabled}
+      delayPressIn={0}
       onPressIn={onTap}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onTap}
