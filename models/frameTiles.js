@@ -2,7 +2,7 @@ import {DataType} from './graphBuilder.js';
 
 // The network runs on a few STFT frames at a time. A tile's intermediate values
 // stay in the CPU cache, and a whole chunk's are never allocated.
-export const TILE_FRAME_COUNT = Number(process.env.TILE ?? 32);
+export const TILE_FRAME_COUNT = 32;
 export const CHANNEL_COUNT = 2;
 export const HOPS_PER_FRAME = 4;
 

@@ -5,10 +5,7 @@ const {AttributeProto, ModelProto, TensorProto} = onnxProto.onnx;
 export const DataType = TensorProto.DataType;
 
 const IR_VERSION = 8;
-const OPSETS = [
-  {domain: '', version: 17},
-  {domain: 'com.microsoft', version: 1},
-];
+const OPSETS = [{domain: '', version: 17}];
 
 const encodeAttribute = ([name, value]) => {
   const {GRAPH, INT, INTS, STRING} = AttributeProto.AttributeType;
@@ -40,7 +37,9 @@ const describeValue = (name, elemType, dims) => ({
 
 /** Collects ONNX nodes. Each `add…` method returns the name of its value. */
 export class GraphBuilder {
-  constructor(name) {
+  constructor(name, root = this) {
+    this.root = root;
+    this.tensorNames = new Map();
     this.graph = {name, node: [], initializer: [], input: [], output: []};
     this.valueCount = 0;
   }
@@ -70,6 +69,15 @@ export class GraphBuilder {
     return this.addConstant(DataType.FLOAT, dims, new Float32Array(values));
   }
 
+  /** Stores a `{dims, values}` tensor once, however many subgraphs use it. */
+  addTensor(tensor) {
+    const {root} = this;
+    if (!root.tensorNames.has(tensor)) {
+      root.tensorNames.set(tensor, root.addFloats(tensor.dims, tensor.values));
+    }
+    return root.tensorNames.get(tensor);
+  }
+
   addScalar(value) {
     return this.addFloats([], [value]);
   }
@@ -80,9 +88,8 @@ export class GraphBuilder {
   }
 
   addNamedNode(operator, input, output, attributes = {}) {
-    const [opType, domain = ''] = operator.split('@');
     const attribute = Object.entries(attributes).map(encodeAttribute);
-    this.graph.node.push({opType, domain, input, output, attribute});
+    this.graph.node.push({opType: operator, input, output, attribute});
     return output;
   }
 
@@ -121,7 +128,7 @@ export class GraphBuilder {
    * then the stacked float outputs.
    */
   addScan({states = [], inputs, isReversed = false}, buildBody) {
-    const body = new GraphBuilder(this.createName('scan'));
+    const body = new GraphBuilder(this.createName('scan'), this.root);
     const operands = [...states, ...inputs];
     const bodyInputs = operands.map(({dims, dataType = DataType.FLOAT}) =>
       body.addInput(body.createName('input'), dataType, dims),

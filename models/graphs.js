@@ -1,7 +1,7 @@
 import {CHANNEL_COUNT} from './frameTiles.js';
 import {DataType, GraphBuilder} from './graphBuilder.js';
-import {createLarkLayers} from './lark/layers.js';
 import {addLarkPass} from './lark/network.js';
+import {arrangeLarkWeights} from './lark/weights.js';
 import {parseSafetensors} from './safetensors.js';
 
 const PCM_DIMS = ['sampleCount', CHANNEL_COUNT];
@@ -34,7 +34,7 @@ const addStemOutputs = (graph, mixture, estimatedVocals) => {
 /** `mixture` in, stems out; the vocals are the mean over `windowSizes`. */
 const buildLarkGraph = (weightBytes, windowSizes) => {
   const graph = new GraphBuilder('lark');
-  const layers = createLarkLayers(parseSafetensors(weightBytes));
+  const weights = arrangeLarkWeights(parseSafetensors(weightBytes));
   const mixture = addPcmInput(graph, 'mixture');
   const level = graph.addNode('Sqrt', [
     graph.addNode('Add', [
@@ -44,7 +44,7 @@ const buildLarkGraph = (weightBytes, windowSizes) => {
   ]);
   const normalized = graph.addNode('Div', [mixture, level]);
   const passes = windowSizes.map(windowSize =>
-    addLarkPass(graph, layers, normalized, windowSize),
+    addLarkPass(graph, weights, normalized, windowSize),
   );
   const vocals = graph.addNode('Mul', [graph.addNode('Mean', passes), level]);
   addStemOutputs(graph, mixture, vocals);

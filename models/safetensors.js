@@ -1,9 +1,18 @@
-import {DataType} from './graphBuilder.js';
+import {Float16Array} from '@petamoriken/float16';
 
 const HEADER_LENGTH_BYTES = 8;
-const DATA_TYPES = {F16: DataType.FLOAT16, F32: DataType.FLOAT};
+// A table of all 65,536 values; converting each weight would take seconds.
+const FLOAT16_VALUES = Float32Array.from(
+  new Float16Array(
+    Uint16Array.from({length: 2 ** 16}, (_, bits) => bits).buffer,
+  ),
+);
+const VALUE_READERS = {
+  F16: (view, index) => FLOAT16_VALUES[view.getUint16(2 * index, true)],
+  F32: (view, index) => view.getFloat32(4 * index, true),
+};
 
-/** Maps each tensor's name to `{dataType, dims, bytes}`. */
+/** Maps each tensor's name to `{dims, values}`, with float32 values. */
 export const parseSafetensors = fileBytes => {
   const dataStart = HEADER_LENGTH_BYTES + Number(fileBytes.readBigUInt64LE(0));
   const header = JSON.parse(
@@ -11,14 +20,27 @@ export const parseSafetensors = fileBytes => {
   );
   delete header.__metadata__;
 
-  const data = fileBytes.subarray(dataStart);
+  const readTensor = (name, {dtype, shape, data_offsets: [start]}) => {
+    const readValue = VALUE_READERS[dtype];
+    if (!readValue) {
+      throw new Error(`Tensor ${name} has dtype ${dtype}; use F16 or F32`);
+    }
+    const view = new DataView(
+      fileBytes.buffer,
+      fileBytes.byteOffset + dataStart + start,
+    );
+    const values = new Float32Array(
+      shape.reduce((count, size) => count * size, 1),
+    );
+    return {
+      dims: shape,
+      values: values.map((_, index) => readValue(view, index)),
+    };
+  };
   return Object.fromEntries(
-    Object.entries(header).map(([name, {dtype, shape, data_offsets}]) => {
-      if (!DATA_TYPES[dtype]) {
-        throw new Error(`Tensor ${name} has dtype ${dtype}; use F16 or F32`);
-      }
-      const bytes = new Uint8Array(data.subarray(...data_offsets));
-      return [name, {dataType: DATA_TYPES[dtype], dims: shape, bytes}];
-    }),
+    Object.entries(header).map(([name, entry]) => [
+      name,
+      readTensor(name, entry),
+    ]),
   );
 };

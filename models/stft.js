@@ -1,5 +1,6 @@
 import {COLUMN_COUNT, createFourierMatrices} from './fourierMatrices.js';
 import {CHANNEL_COUNT, TILE_FRAME_COUNT} from './frameTiles.js';
+import {transposeMatrices} from './matrices.js';
 
 const SPECTRUM_DIMS = [-1, TILE_FRAME_COUNT];
 const ROW_LENGTH = CHANNEL_COUNT * TILE_FRAME_COUNT;
@@ -9,8 +10,6 @@ const createInterleavedHannWindow = windowSize =>
     const sample = Math.floor(index / CHANNEL_COUNT);
     return 0.5 - 0.5 * Math.cos((2 * Math.PI * sample) / windowSize);
   });
-
-const addMatrix = (graph, {dims, values}) => graph.addFloats(dims, values);
 
 /**
  * The STFT of one tile and its inverse. Frames are [frame, sample x channel]. A
@@ -26,7 +25,7 @@ export const createStft = ({windowSize, binCount, getBinScale}) => {
 
   const addForward = (graph, frames) => {
     const residues = graph.addNode('MatMul', [
-      addMatrix(graph, stageOne),
+      graph.addTensor(stageOne),
       graph.addReshape(applyWindow(graph, frames), [
         TILE_FRAME_COUNT,
         rowCount,
@@ -39,7 +38,7 @@ export const createStft = ({windowSize, binCount, getBinScale}) => {
     );
     const rows = graph.addReshape(
       graph.addNode('MatMul', [
-        addMatrix(graph, createStageTwo(getBinScale)),
+        graph.addTensor(createStageTwo(getBinScale)),
         graph.addReshape(frameMinor, [residueCount, -1, ROW_LENGTH]),
       ]),
       [-1, ROW_LENGTH],
@@ -73,7 +72,7 @@ export const createStft = ({windowSize, binCount, getBinScale}) => {
       graph.addIntegers(sourceRows, [residueCount, stageTwo.dims[1]]),
     ]);
     const frameMinor = graph.addNode('MatMul', [
-      graph.addTranspose(addMatrix(graph, stageTwo), [0, 2, 1]),
+      graph.addTensor(transposeMatrices(stageTwo)),
       rows,
     ]);
     const residues = graph.addTranspose(
@@ -81,7 +80,7 @@ export const createStft = ({windowSize, binCount, getBinScale}) => {
       [1, 0],
     );
     const frames = graph.addNode('MatMul', [
-      graph.addTranspose(addMatrix(graph, stageOne), [1, 0]),
+      graph.addTensor(transposeMatrices(stageOne)),
       graph.addReshape(residues, [
         TILE_FRAME_COUNT,
         -1,

@@ -28,7 +28,15 @@ const handlers = {
 
 parentPort.on('message', async ({command, payload}) => {
   try {
-    parentPort.postMessage({result: await handlers[command](payload)});
+    const result = await handlers[command](payload);
+    // The inputs go back too: this thread allocates so little that its garbage
+    // collector would leave them in memory for dozens of runs.
+    const tensors =
+      command === 'run'
+        ? [...Object.values(result), ...Object.values(payload)]
+        : [];
+    const buffers = tensors.map(tensor => tensor.data.buffer);
+    parentPort.postMessage({result}, buffers);
   } catch (error) {
     parentPort.postMessage({errorMessage: error.message});
   }

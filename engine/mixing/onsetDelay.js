@@ -8,10 +8,10 @@ const FLOOR_POWER_RATIO = 0.03;
 const SLOPE_WINDOW_COUNT = 3;
 // A rival peak is one at least this far from the best.
 const PEAK_WIDTH_WINDOWS = 10;
-const MIN_CORRELATION = 0.12;
+const MIN_CORRELATION = 0.2;
 const MIN_PEAK_RATIO = 1.5;
 // In standard errors; unrelated signals correlate by about 1 / sqrt(length).
-const MIN_SIGNIFICANCE = 10;
+const MIN_SIGNIFICANCE = 12;
 
 /** How steeply the level rises at each window, less the mean. */
 const computeOnsets = ({powers, activeRms}) => {

@@ -9,6 +9,14 @@ import {
 } from '../frameTiles.js';
 import {DataType} from '../graphBuilder.js';
 import {createStft} from '../stft.js';
+import {
+  addBandSplit,
+  addBandSweep,
+  addLstm,
+  addMask,
+  addResidual,
+  addStandardization,
+} from './layers.js';
 
 // Lark was trained on spectra with music's 3 dB per octave slope removed.
 const getSpectralTilt = bin => Math.sqrt((bin + 8) / 100) / 64;
@@ -36,8 +44,8 @@ const addComplexProduct = (graph, left, right) => {
  * Adds one pass of Lark at `windowSize`, from `samples` [sampleCount, 2] of unit
  * RMS to their vocals. Each stage is a Scan over tiles of frames.
  */
-export const addLarkPass = (graph, layers, samples, windowSize) => {
-  const {bandCount, binCount, depth, featureCount, hiddenSize} = layers.sizes;
+export const addLarkPass = (graph, weights, samples, windowSize) => {
+  const {bandCount, binCount, featureCount} = weights;
   const hopSize = windowSize / HOPS_PER_FRAME;
   const stft = createStft({windowSize, binCount, getBinScale: getSpectralTilt});
   const tiles = addFrameTiles(graph, samples, hopSize);
@@ -48,8 +56,6 @@ export const addLarkPass = (graph, layers, samples, windowSize) => {
   });
   const describeFeatures = value =>
     describeTiles(value, bandCount, featureCount);
-  const describeHidden = value =>
-    describeTiles(value, 1, bandCount, hiddenSize);
   const describeSpectrum = value => ({
     value,
     dims: [binCount * CHANNEL_COUNT, TILE_FRAME_COUNT],
@@ -65,59 +71,56 @@ export const addLarkPass = (graph, layers, samples, windowSize) => {
       (body, [frameIndices]) => {
         const frames = addTileFrames(body, tiles.hops, frameIndices);
         const spectrum = stft.addForward(body, frames);
-        const features = layers.addBandSplit(body, spectrum);
+        const features = addBandSplit(body, weights, spectrum);
         return [features, spectrum.real, spectrum.imaginary];
       },
     );
 
   // The LSTM's state is carried from tile to tile, so tiling changes no result.
-  const addTimeLstm = (name, normalized, direction) => {
-    const state = createZeroState(graph, [1, bandCount, hiddenSize]);
+  const addTimeLstm = (sweep, featureTiles, direction) => {
+    const state = createZeroState(graph, [1, bandCount, sweep.hiddenSize]);
     const [, , hiddenTiles] = graph.addScan(
       {
         states: [state, state],
-        inputs: [describeFeatures(normalized), describeTiles(tiles.frameMask)],
+        inputs: [
+          describeFeatures(featureTiles),
+          describeTiles(tiles.frameMask),
+        ],
         isReversed: direction === 'reverse',
       },
-      (body, [hiddenState, cellState, input, frameMask]) => {
+      (body, [hiddenState, cellState, features, frameMask]) => {
         const sequenceLengths = body.addNode('Expand', [
           body.addCast(body.addNode('ReduceSum', [frameMask]), DataType.INT32),
           body.addIntegers([bandCount]),
         ]);
-        const [hidden, ...nextStates] = layers.addLstm(
-          body,
-          name,
-          input,
-          direction,
-          [sequenceLengths, hiddenState, cellState],
-        );
+        const input = addStandardization(body, weights, features);
+        const [hidden, ...nextStates] = addLstm(body, sweep, input, direction, [
+          sequenceLengths,
+          hiddenState,
+          cellState,
+        ]);
         return [...nextStates, hidden];
       },
     );
-    return hiddenTiles;
+    return describeTiles(hiddenTiles, ...state.dims);
   };
 
-  const addBlock = (input, blockIndex) => {
-    const timeName = `over_time.${blockIndex}`;
-    const [swept, normalized] = graph.addScan(
-      {inputs: [describeFeatures(input)]},
-      (body, [features]) => {
-        const bandName = `over_bands.${blockIndex}`;
-        const result = layers.addBandSweep(body, bandName, features);
-        return [result, layers.addLayerNorm(body, `${timeName}.norm`, result)];
-      },
+  const addBlock = (featureTiles, {overBands, overTime}) => {
+    const [swept] = graph.addScan(
+      {inputs: [describeFeatures(featureTiles)]},
+      (body, [features]) => [addBandSweep(body, weights, overBands, features)],
     );
     const [output] = graph.addScan(
       {
         inputs: [
           describeFeatures(swept),
-          describeHidden(addTimeLstm(timeName, normalized, 'forward')),
-          describeHidden(addTimeLstm(timeName, normalized, 'reverse')),
+          addTimeLstm(overTime, swept, 'forward'),
+          addTimeLstm(overTime, swept, 'reverse'),
         ],
       },
       (body, [features, ...directions]) => {
         const hidden = body.addNode('Concat', directions, {axis: 3});
-        return [layers.addResidual(body, timeName, features, hidden)];
+        return [addResidual(body, overTime, features, hidden)];
       },
     );
     return output;
@@ -135,7 +138,7 @@ export const addLarkPass = (graph, layers, samples, windowSize) => {
         ],
       },
       (body, [pendingHops, features, frameMask, real, imaginary]) => {
-        const mask = layers.addMask(body, features);
+        const mask = addMask(body, weights, features);
         const vocals = addComplexProduct(body, mask, {real, imaginary});
         const frames = body.addNode('Mul', [
           stft.addInverse(body, vocals),
@@ -153,9 +156,5 @@ export const addLarkPass = (graph, layers, samples, windowSize) => {
   };
 
   const [inputFeatures, ...spectrum] = addAnalysis();
-  let features = inputFeatures;
-  for (let blockIndex = 0; blockIndex < depth; blockIndex += 1) {
-    features = addBlock(features, blockIndex);
-  }
-  return addSynthesis(features, spectrum);
+  return addSynthesis(weights.blocks.reduce(addBlock, inputFeatures), spectrum);
 };
