@@ -10,7 +10,6 @@ import {
   runReactNativeScript,
 } from './repository.js';
 
-const PLATFORMS = ['android', 'ios'];
 const BUILD_TIMEOUT_MS = 15 * 60 * 1000;
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
 const HERMESC_PATH = path.join(
@@ -19,12 +18,9 @@ const HERMESC_PATH = path.join(
   'hermesc',
 );
 
-let outputDirectory;
-const getOutputPath = (platform, extension) =>
-  path.join(outputDirectory, `${platform}.${extension}`);
-
-// The same steps and options as the Gradle and Xcode release builds.
-const buildBundle = async platform => {
+// The steps of the Gradle and Xcode release builds, without hermesc's slow
+// optimizer.
+const buildBundle = async (platform, getOutputPath) => {
   await runReactNativeScript('cli.js', [
     'bundle',
     '--entry-file=index.js',
@@ -32,34 +28,35 @@ const buildBundle = async platform => {
     '--dev=false',
     '--minify=false',
     '--max-workers=1',
-    `--bundle-output=${getOutputPath(platform, 'js')}`,
-    `--sourcemap-output=${getOutputPath(platform, 'map')}`,
+    `--bundle-output=${getOutputPath('js')}`,
+    `--sourcemap-output=${getOutputPath('map')}`,
   ]);
   await runProgram(HERMESC_PATH, [
-    ...['-O', '-w', '-emit-binary', '-out', getOutputPath(platform, 'hbc')],
-    getOutputPath(platform, 'js'),
+    ...['-O0', '-w', '-emit-binary', '-out', getOutputPath('hbc')],
+    getOutputPath('js'),
   ]);
 };
 
-beforeAll(async () => {
-  outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'unsung-bundles-'));
-  await Promise.all(PLATFORMS.map(buildBundle));
-}, BUILD_TIMEOUT_MS);
-afterAll(() => fs.rmSync(outputDirectory, {recursive: true}));
-
-describe.each(PLATFORMS)('the %s release bundle', platform => {
+export const describeReleaseBundle = platform => {
+  let outputDirectory;
   let sourceMap;
   let appSourcePaths;
-  beforeAll(() => {
-    sourceMap = JSON.parse(readSource(getOutputPath(platform, 'map')));
+  const getOutputPath = extension =>
+    path.join(outputDirectory, `bundle.${extension}`);
+
+  afterAll(() => fs.rmSync(outputDirectory, {recursive: true}));
+  beforeAll(async () => {
+    outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'unsung-bundle-'));
+    await buildBundle(platform, getOutputPath);
+    sourceMap = JSON.parse(readSource(getOutputPath('map')));
     appSourcePaths = sourceMap.sources
       .filter(source => source.startsWith(ROOT_DIRECTORY))
       .map(source => path.relative(ROOT_DIRECTORY, source))
       .filter(source => !source.startsWith('node_modules'));
-  });
+  }, BUILD_TIMEOUT_MS);
 
   test('compiles to Hermes bytecode', () => {
-    const bytecode = fs.readFileSync(getOutputPath(platform, 'hbc'));
+    const bytecode = fs.readFileSync(getOutputPath('hbc'));
     expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_BYTECODE_MAGIC);
   });
 
@@ -73,7 +70,7 @@ describe.each(PLATFORMS)('the %s release bundle', platform => {
   });
 
   test('uses no global that Hermes and React Native lack', () => {
-    const code = readSource(getOutputPath(platform, 'js'));
+    const code = readSource(getOutputPath('js'));
     const globals = findUnguardedGlobals(code, sourceMap);
     expect(globals).toContainEqual(expect.objectContaining({name: 'Promise'}));
     expect(globals.filter(reference => !isKnownGlobal(reference))).toEqual([]);
@@ -86,4 +83,4 @@ describe.each(PLATFORMS)('the %s release bundle', platform => {
       ),
     ).toEqual([]);
   });
-});
+};

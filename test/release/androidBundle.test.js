@@ -1,0 +1,3 @@
+import {describeReleaseBundle} from './bundleSuite.js';
+
+describe('the Android release bundle', () => describeReleaseBundle('android'));

@@ -1,0 +1,3 @@
+import {describeReleaseBundle} from './bundleSuite.js';
+
+describe('the iOS release bundle', () => describeReleaseBundle('ios'));
