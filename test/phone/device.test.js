@@ -1,5 +1,6 @@
 import {setUpPhone} from './setUpPhone.js';
 
+jest.useFakeTimers();
 const phone = setUpPhone('ios');
 
 test.each([
