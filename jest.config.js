@@ -42,6 +42,10 @@ const createReactNativeProject = (name, overrides) => ({
   ...overrides,
 });
 
+const BROWSER_OPTIONS = {
+  globalSetup: '<rootDir>/test/setup.js',
+};
+
 module.exports = {
   testTimeout: 120000,
   // Jest's default leaves one of two cores idle; most of the time is spent
@@ -50,6 +54,8 @@ module.exports = {
   projects: [
     createNodeProject('unit'),
     createNodeProject('engine'),
+    createNodeProject('acceptance', BROWSER_OPTIONS),
+    createNodeProject('screens', BROWSER_OPTIONS),
     createNodeProject('release'),
     createReactNativeProject('phone', {
       transform: {

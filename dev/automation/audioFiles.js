@@ -4,6 +4,7 @@ import {SAMPLE_RATE} from '../../engine/media/pcm.js';
 export const runFfmpegSync = (args, input) =>
   execFileSync('ffmpeg', ['-v', 'error', '-y', ...args], {
     input,
+    stdio: 'pipe',
     maxBuffer: 2 ** 30,
   });
 

@@ -8,50 +8,59 @@ import {
 export const CACHE_URI = 'cache';
 
 const DEFAULT_MAX_BYTES = 512 * 2 ** 20;
-// The backing, the guide vocal, the dry voice and its preset can all be in use
-// at once. They are kept even when a long song puts them over the cap.
-const PROTECTED_ENTRY_COUNT = 4;
+// The backing, the guide vocal and the dry voice can all be in use at once. They
+// are kept even when a long song puts them over the cap.
+const PINNED_ENTRY_COUNT = 3;
 
-const getKeyPrefix = sourceUri => sourceUri.replace(/\//g, '_');
+const getKeyPrefix = sourceUri =>
+  sourceUri.replace(/[^\w.-]/g, '_').slice(-150);
 
-/** Files derived from a source, evicted least recently used first. */
+/** Files derived from a source; over `maxBytes`, the oldest are evicted. */
 export const createRenderCache = (runtime, maxBytes = DEFAULT_MAX_BYTES) => {
   const {files} = runtime;
   const directory = resolveUri(runtime, CACHE_URI);
   const queues = new Map();
-  const lastUseTimes = new Map();
+  let pinnedNames = [];
 
   const evictOldEntries = async () => {
-    const getLastUse = entry =>
-      lastUseTimes.get(entry.name) ?? entry.modifiedAtMs;
     const entries = await files.listDirectory(directory);
-    entries.sort((first, second) => getLastUse(second) - getLastUse(first));
+    entries.sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
 
     let totalBytes = 0;
-    for (const [index, entry] of entries.entries()) {
-      totalBytes += entry.sizeBytes;
-      if (totalBytes > maxBytes && index >= PROTECTED_ENTRY_COUNT) {
-        await files.remove(`${directory}/${entry.name}`);
+    for (const {name, sizeBytes} of entries) {
+      totalBytes += sizeBytes;
+      if (totalBytes > maxBytes && !pinnedNames.includes(name)) {
+        await files.remove(`${directory}/${name}`);
       }
     }
   };
 
-  /** Resolves the entry's path, calling `render(outputPath)` on a miss. */
-  const getOrRender = ({sourceUri, variant}, render) => {
+  /**
+   * Resolves the entry's path, calling `render(outputPath)` on a miss. An entry
+   * `isPinned` when its path is kept for later reads.
+   */
+  const getOrRender = ({sourceUri, variant, isPinned}, render) => {
     const name = `${getKeyPrefix(sourceUri)}.${variant}`;
     const path = `${directory}/${name}`;
     if (!queues.has(name)) {
       queues.set(name, pLimit(1));
     }
     return queues.get(name)(async () => {
-      lastUseTimes.set(name, Date.now());
-      if (!(await files.exists(path))) {
+      const isMissing = !(await files.exists(path));
+      if (isMissing) {
         await withTemporaryPath(runtime, async outputPath => {
           await render(outputPath);
           await files.makeDirectory(directory);
           await files.move(outputPath, path);
         });
-        lastUseTimes.set(name, Date.now());
+      }
+      if (isPinned) {
+        pinnedNames = [...new Set([name, ...pinnedNames])].slice(
+          0,
+          PINNED_ENTRY_COUNT,
+        );
+      }
+      if (isMissing) {
         await evictOldEntries();
       }
       return path;

@@ -1,10 +1,13 @@
 import {assertOneOf} from '../validation.js';
 
+// FFmpeg's manual rates this coder better and much faster above 64 kbps.
+const AAC_ARGS = ['-c:a', 'aac', '-aac_coder', 'fast'];
+
 const FORMATS = {
   m4a: {
     muxerArgs: ['-f', 'ipod', '-movflags', '+faststart'],
-    standard: ['-c:a', 'aac', '-b:a', '128k'],
-    high: ['-c:a', 'aac', '-b:a', '256k'],
+    standard: [...AAC_ARGS, '-b:a', '128k'],
+    high: [...AAC_ARGS, '-b:a', '256k'],
     lossless: ['-c:a', 'alac', '-sample_fmt', 's32p'],
   },
   wav: {

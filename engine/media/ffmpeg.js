@@ -23,6 +23,10 @@ export const TO_STEREO_FILTER = [
   'pan=stereo|FL=FL+FC|FR=FR+FC',
 ].join(',');
 
+// Adds an endlessly padded first input to a second, which sets the length. When
+// the first input ends, FFmpeg 5.1 drops what it still has buffered of it.
+export const SUM_FILTER = 'amix=normalize=0:duration=shortest';
+
 const LOG_LINES_IN_ERROR = 4;
 // FFmpeg 5.1 exits with 0 when the disk fills during its last writes.
 const WRITE_FAILURE_PATTERN = /^Error (writing trailer|closing file)/m;

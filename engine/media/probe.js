@@ -8,13 +8,13 @@ import {
   SONG_DEMUXERS,
   TAKE_DEMUXERS,
 } from './ffmpeg.js';
+import {convertSamplesToMs, SAMPLE_RATE} from './pcm.js';
 import {decodeTags} from './tagText.js';
 
 const SOURCE_FORMATS = {mp3: 'mp3', mov: 'm4a', wav: 'wav', flac: 'flac'};
 const TAIL_SECONDS = 10;
-// 8-bit mono at 8 kHz: the size of the output is the length of the audio.
-const LENGTH_OUTPUT_ARGS = ['-ac', '1', '-ar', '8000', '-f', 'u8'];
-const LENGTH_OUTPUT_BYTES_PER_MS = 8;
+// 8-bit mono: the size of the output is the length of the audio.
+const LENGTH_OUTPUT_ARGS = ['-ac', '1', '-ar', String(SAMPLE_RATE), '-f', 'u8'];
 
 const readContainer = (runtime, inputArgs) =>
   withTemporaryPath(runtime, async reportPath => {
@@ -44,7 +44,7 @@ const decodeLengthMs = (runtime, inputArgs) =>
     const args = [...inputArgs, '-map', '0:a:0', ...LENGTH_OUTPUT_ARGS];
     await runFfmpeg(runtime, args, outputPath);
     const sizeBytes = await runtime.files.getSize(outputPath);
-    return sizeBytes / LENGTH_OUTPUT_BYTES_PER_MS;
+    return convertSamplesToMs(sizeBytes);
   });
 
 /**

@@ -24,8 +24,20 @@ const decodeUtf8 = byteString => {
   return text.includes('\uFFFD') ? byteString : text;
 };
 
-const mayBeLegacyText = text =>
-  /[\u0080-\u00FF]/.test(text) && !/[\u0100-\uFFFF]/.test(text);
+// Every letter of those code pages is a high byte, while accented Latin letters
+// rarely come three in a row. The second form is UTF-8 read as Latin-1.
+const MISLABELLED_PATTERN = /[\u0080-\u00FF]{3}|[\u00C2-\u00C5][\u0080-\u00BF]/;
+
+const isLatin1 = text => !/[\u0100-\uFFFF]/.test(text);
+
+const detectEncodingLabel = async text => {
+  // Loaded only when needed: unpacking its models takes seconds without a JIT.
+  const {detect} = await import('jschardet');
+  const {encoding} = detect(latin1fromString(text), {
+    detectEncodings: Object.keys(ENCODING_LABELS),
+  });
+  return ENCODING_LABELS[encoding];
+};
 
 /**
  * Decodes one file's tags, given as strings of bytes. Old taggers wrote the
@@ -33,17 +45,12 @@ const mayBeLegacyText = text =>
  */
 export const decodeTags = async byteStrings => {
   const texts = byteStrings.map(decodeUtf8);
-  const legacyTexts = texts.filter(mayBeLegacyText);
-  if (legacyTexts.length === 0) {
-    return texts;
-  }
-  // Loaded on demand: its language models take 1 MB.
-  const {detect} = await import('jschardet');
-  const {encoding} = detect(latin1fromString(legacyTexts.join(' ')), {
-    detectEncodings: Object.keys(ENCODING_LABELS),
-  });
-  const decoder = new TextDecoder(ENCODING_LABELS[encoding] ?? 'windows-1252');
+  const latin1Text = texts.filter(isLatin1).join(' ');
+  const label =
+    MISLABELLED_PATTERN.test(latin1Text) &&
+    (await detectEncodingLabel(latin1Text));
+  const decoder = new TextDecoder(label || 'windows-1252');
   return texts.map(text =>
-    mayBeLegacyText(text) ? decoder.decode(latin1fromString(text)) : text,
+    isLatin1(text) ? decoder.decode(latin1fromString(text)) : text,
   );
 };

@@ -5,12 +5,11 @@ import {
 } from '../media/ffmpeg.js';
 import {convertMsToSamples, SAMPLE_RATE} from '../media/pcm.js';
 import {assertInRange} from '../validation.js';
-import {createLimiterFilter} from './limiter.js';
 import {renderTrack} from './trackRenderer.js';
 
 const MIN_ATEMPO = 0.5;
-// Resampling a loud master overshoots full scale.
-const CLIP_GUARD_CEILING = 0.999;
+// Resampling a loud master overshoots full scale, so it is stored 3 dB down.
+const HEADROOM_GAIN = Math.SQRT2;
 
 export const isOriginalKeyAndTempo = ({semitones = 0, tempo = 1}) =>
   semitones === 0 && tempo === 1;
@@ -24,7 +23,7 @@ const createStretchFilters = speed =>
  * Renders music of `durationMs` in another key and tempo. Resampling moves pitch
  * and speed together; a time stretch then sets the speed alone.
  */
-export const renderBacking = (
+export const renderBacking = async (
   context,
   {sourcePath, durationMs, semitones = 0, tempo = 1},
   options,
@@ -34,17 +33,16 @@ export const renderBacking = (
   const shiftedRate = Math.round(SAMPLE_RATE * 2 ** (semitones / 12));
   const sampleCount = convertMsToSamples(durationMs / tempo);
   const filters = [
-    '[0:a:0]aformat=sample_fmts=flt',
-    TO_STEREO_FILTER,
+    `[0:a:0]${TO_STEREO_FILTER}`,
     // atempo drops the end of its input, so it is given silence to drop.
     'apad=pad_dur=1',
     ...createStretchFilters((tempo * SAMPLE_RATE) / shiftedRate),
+    `volume=${1 / HEADROOM_GAIN}`,
     `asetrate=${shiftedRate}`,
     `aresample=${SAMPLE_RATE}`,
-    createLimiterFilter(CLIP_GUARD_CEILING),
     `atrim=end_sample=${sampleCount}`,
   ];
-  return renderTrack(
+  const track = await renderTrack(
     context,
     {
       sourcePath,
@@ -53,4 +51,5 @@ export const renderBacking = (
     },
     {...options, durationMs: durationMs / tempo},
   );
+  return {...track, gain: HEADROOM_GAIN};
 };

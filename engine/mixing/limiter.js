@@ -7,8 +7,7 @@ const RELEASE_MS = 80;
 const RELEASE_PER_WINDOW = 1 - Math.exp(-WINDOW_MS / RELEASE_MS);
 
 /** Without `level=0` and `latency=1`, alimiter normalises and delays. */
-export const createLimiterFilter = (ceiling = LIMITER_CEILING) =>
-  `alimiter=limit=${ceiling}:attack=5:release=${RELEASE_MS}:level=0:latency=1`;
+export const LIMITER_FILTER = `alimiter=limit=${LIMITER_CEILING}:attack=5:release=${RELEASE_MS}:level=0:latency=1`;
 
 /**
  * The live limiter's gain at each window boundary, from `startGain`. `peaks`

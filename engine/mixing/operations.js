@@ -42,8 +42,8 @@ export const createMixingOperations = context => {
       voice.analyze(resolve(audioUri), options),
 
     matchTake: async ({audioUri, vocalsUri, leadMs, tempo}, options) => {
-      const voiceTrack = await voice.prepareTrack(
-        {voicePath: resolve(audioUri), preset: 'none'},
+      const voiceTrack = await voice.prepareDryTrack(
+        resolve(audioUri),
         options,
       );
       const vocalsTrack = await describeStem(vocalsUri);

@@ -1,4 +1,4 @@
-import {TO_STEREO_FILTER} from '../media/ffmpeg.js';
+import {SUM_FILTER, TO_STEREO_FILTER} from '../media/ffmpeg.js';
 import {buildReverbGraph} from './reverb.js';
 
 const RUMBLE_FILTER = 'highpass=f=70';
@@ -24,7 +24,7 @@ export const PRESETS = {
     reverb: {decaySeconds: 2, preDelayMs: 25, wetShare: 0.25},
   },
   dream: {
-    filters: [RUMBLE_FILTER, 'chorus=0.92:1:17|27:0.28|0.28:0.35|0.5:2|2.5'],
+    filters: [RUMBLE_FILTER, 'chorus=0.92:1:17|27:0.28|0.28:0.4|0.6:2|2.5'],
     reverb: {decaySeconds: 4, preDelayMs: 40, wetShare: 0.4},
   },
 };
@@ -52,8 +52,8 @@ export const buildPresetGraph = (
   const makeupGain = 1 / Math.hypot(1 - wetShare, wetShare);
   return [
     `${chain},asplit[direct][send]`,
-    `[direct]volume=${(1 - wetShare) * makeupGain}[dry]`,
+    `[direct]volume=${(1 - wetShare) * makeupGain},apad[dry]`,
     buildReverbGraph(reverb, wetShare * makeupGain * reverbUnityGain),
-    '[dry][wet]amix=normalize=0:duration=first',
+    `[dry][wet]${SUM_FILTER}`,
   ].join(';');
 };

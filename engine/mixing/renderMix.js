@@ -5,13 +5,14 @@ import {
   getTrackInputArgs,
   runFfmpeg,
   SONG_DEMUXERS,
+  SUM_FILTER,
   TAKE_DEMUXERS,
   TO_STEREO_FILTER,
 } from '../media/ffmpeg.js';
 import {convertMsToSamples} from '../media/pcm.js';
 import {assertInRange} from '../validation.js';
 import {isOriginalKeyAndTempo, renderBacking} from './backing.js';
-import {createLimiterFilter} from './limiter.js';
+import {LIMITER_FILTER} from './limiter.js';
 
 export const EDGE_FADE_MS = 10;
 
@@ -55,27 +56,34 @@ const createTrimFilters = ({startMs, endMs}, musicDurationMs) => {
   return filters;
 };
 
-const buildMixGraph = async ({voice}, mix, trimFilters, options) => {
+const buildMixGraph = async (
+  {voice},
+  mix,
+  {trimFilters, backingGain},
+  options,
+) => {
   const {voicePath, preset = 'none', voiceDelayMs = 0} = mix;
   const {voiceGain = 1, musicGain = 1} = mix;
   assertInRange('voiceGain', voiceGain, 0, MAX_GAIN);
   assertInRange('musicGain', musicGain, 0, MAX_GAIN);
 
-  const music = `[0:a:0]${TO_STEREO_FILTER},volume=${musicGain}`;
+  const musicVolume = musicGain * backingGain;
+  const music = `[0:a:0]${TO_STEREO_FILTER},volume=${musicVolume}`;
   if (!voicePath) {
-    // A stem on its own is exported as it is, without the faders' limiter.
-    const limiter = musicGain === 1 ? [] : [createLimiterFilter()];
+    // An unchanged stem is exported as it is, without the faders' limiter.
+    const limiter = musicVolume === 1 ? [] : [LIMITER_FILTER];
     return [music, ...limiter, ...trimFilters].join(',');
   }
   const voiceChain = [
     await voice.buildGraph({voicePath, preset, inputIndex: 2}, options),
     `volume=${voiceGain}`,
     createDelayFilter(voiceDelayMs),
+    'apad',
     RESET_TIMESTAMPS,
   ];
   const sumChain = [
-    '[music][voice]amix=normalize=0:duration=first',
-    createLimiterFilter(),
+    `[voice][music]${SUM_FILTER}`,
+    LIMITER_FILTER,
     ...trimFilters,
   ];
   return `${music}[music];${voiceChain.join(',')}[voice];${sumChain.join(',')}`;
@@ -92,6 +100,7 @@ export const renderMix = async (context, mix, options = {}) => {
   const encoderArgs = getEncoderArgs(mix.format, mix.quality);
 
   let musicArgs = getInputArgs(musicPath, SONG_DEMUXERS);
+  let backingGain = 1;
   let encodeOptions = options;
   if (!isOriginalKeyAndTempo(mix)) {
     const backing = await renderBacking(
@@ -100,6 +109,7 @@ export const renderMix = async (context, mix, options = {}) => {
       scaleProgress(options, 0, BACKING_PROGRESS_SHARE),
     );
     musicArgs = getTrackInputArgs(backing);
+    backingGain = backing.gain;
     encodeOptions = scaleProgress(options, BACKING_PROGRESS_SHARE, 1);
   }
 
@@ -108,7 +118,12 @@ export const renderMix = async (context, mix, options = {}) => {
   assertInRange('startMs', startMs, 0, endMs);
   const durationMs = Math.round(endMs - startMs);
   const trimFilters = createTrimFilters({startMs, endMs}, musicDurationMs);
-  const filterGraph = await buildMixGraph(context, mix, trimFilters, options);
+  const filterGraph = await buildMixGraph(
+    context,
+    mix,
+    {trimFilters, backingGain},
+    options,
+  );
 
   await withTemporaryPath(runtime, async tagPath => {
     await writeNewTextFile(runtime, tagPath, formatTagFile(mix.tags));

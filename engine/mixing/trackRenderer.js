@@ -16,11 +16,15 @@ const hashText = text =>
  */
 export const renderTrack = async (
   {runtime, cache},
-  {sourcePath, inputArgs, filterGraph},
+  {sourcePath, inputArgs, filterGraph, segmentStart = null},
   options,
 ) => {
   const path = await cache.getOrRender(
-    {sourceUri: getUri(runtime, sourcePath), variant: hashText(filterGraph)},
+    {
+      sourceUri: getUri(runtime, sourcePath),
+      variant: hashText(`${filterGraph} ${segmentStart}`),
+      isPinned: segmentStart === null,
+    },
     outputPath =>
       runFfmpeg(
         runtime,

@@ -1,25 +1,49 @@
-import {getInputArgs, TAKE_DEMUXERS} from '../media/ffmpeg.js';
+import {
+  getInputArgs,
+  TAKE_DEMUXERS,
+  TO_STEREO_FILTER,
+} from '../media/ffmpeg.js';
 import {assertOneOf} from '../validation.js';
+import {PREVIEW_GAIN, readPresetPcm} from './presetPreview.js';
 import {buildPresetGraph, PRESETS} from './presets.js';
 import {measureReverbUnityGain} from './reverb.js';
 import {renderTrack} from './trackRenderer.js';
 import {analyzeVoiceTrack} from './voiceAnalysis.js';
 
-// A preset can exceed full scale, so its 16-bit preview is stored 12 dB down.
-const PRESET_HEADROOM_GAIN = 4;
+/** Remembers the result for each first argument; a failure is not remembered. */
+const memoizeAsync = compute => {
+  const results = new Map();
+  return async (key, options) => {
+    if (!results.has(key)) {
+      results.set(key, await compute(key, options));
+    }
+    return results.get(key);
+  };
+};
 
 export const createVoiceProcessor = context => {
-  const reverbUnityGains = new Map();
+  const prepareDryTrack = (voicePath, {signal} = {}) =>
+    renderTrack(
+      context,
+      {
+        sourcePath: voicePath,
+        inputArgs: getInputArgs(voicePath, TAKE_DEMUXERS),
+        filterGraph: `[0:a:0]${TO_STEREO_FILTER}`,
+      },
+      {signal},
+    );
 
-  const getReverbUnityGain = async reverb => {
-    if (!reverbUnityGains.has(reverb)) {
-      reverbUnityGains.set(
-        reverb,
-        await measureReverbUnityGain(context, reverb),
-      );
-    }
-    return reverbUnityGains.get(reverb);
-  };
+  const analyze = memoizeAsync(async (voicePath, options) =>
+    analyzeVoiceTrack(
+      context,
+      await prepareDryTrack(voicePath, options),
+      options,
+    ),
+  );
+
+  const getReverbUnityGain = memoizeAsync(reverb =>
+    measureReverbUnityGain(context, reverb),
+  );
 
   /** The preset's open-ended filter graph, reading from input `inputIndex`. */
   const buildGraph = async ({voicePath, preset, inputIndex}, options) => {
@@ -31,30 +55,31 @@ export const createVoiceProcessor = context => {
     });
   };
 
-  const prepareTrack = async ({voicePath, preset}, {signal} = {}) => {
-    const gain = preset === 'none' ? 1 : PRESET_HEADROOM_GAIN;
-    const graph = await buildGraph(
-      {voicePath, preset, inputIndex: 0},
-      {signal},
-    );
-    const track = await renderTrack(
-      context,
-      {
-        sourcePath: voicePath,
-        inputArgs: getInputArgs(voicePath, TAKE_DEMUXERS),
-        filterGraph: `${graph},volume=${1 / gain}`,
-      },
-      {signal},
-    );
-    return {...track, gain};
+  /** A track with a `preset` is rendered as it is read, by `readPresetTrack`. */
+  const prepareTrack = async ({voicePath, preset}, options) => {
+    const dryTrack = await prepareDryTrack(voicePath, options);
+    return preset === 'none'
+      ? dryTrack
+      : {
+          path: voicePath,
+          preset,
+          durationMs: dryTrack.durationMs,
+          gain: PREVIEW_GAIN,
+        };
   };
 
-  const analyze = async (voicePath, options) =>
-    analyzeVoiceTrack(
-      context,
-      await prepareTrack({voicePath, preset: 'none'}, options),
-      options,
-    );
+  const readPresetTrack = async (
+    {path: voicePath, preset},
+    startSample,
+    sampleCount,
+  ) => {
+    const source = {
+      voicePath,
+      dryTrack: await prepareDryTrack(voicePath),
+      presetGraph: await buildGraph({voicePath, preset, inputIndex: 0}),
+    };
+    return readPresetPcm(context, source, startSample, sampleCount);
+  };
 
-  return {analyze, buildGraph, prepareTrack};
+  return {analyze, buildGraph, prepareDryTrack, prepareTrack, readPresetTrack};
 };

@@ -11,10 +11,11 @@ import {
 } from './scheduledBlock.js';
 import {BLOCK_SAMPLE_COUNT} from './trackBlock.js';
 
-const LOOKAHEAD_SECONDS = 2;
-// How far ahead of the audio thread a change must be scheduled.
+const LOOKAHEAD_SECONDS = 3;
+// How far ahead of the audio thread to schedule. A late gain change is harmless,
+// but a late start would shift a block against its neighbours.
 const SCHEDULING_MARGIN_SECONDS = 0.015;
-const START_MARGIN_SECONDS = 0.04;
+const START_MARGIN_SECONDS = 0.06;
 // react-native-audio-api truncates times to frames; rounding must not lose one.
 const FRAME_EPSILON = 1e-4;
 
@@ -39,6 +40,7 @@ export const createBlockStream = (
   let nextSample = convertMsToSamples(startMs);
   let limiterGain = 1;
   let blocks = [];
+  let fadeInTime = 0;
   let isLoading = false;
   let isStopped = false;
   const startSample = nextSample;
@@ -49,14 +51,17 @@ export const createBlockStream = (
     (originFrame + sample + FRAME_EPSILON) / SAMPLE_RATE;
   const getEndSample = () => convertMsToSamples(getEndMs(settings));
 
-  const getNextWindowTime = () => {
+  const getNextWindowTime = (marginSeconds = SCHEDULING_MARGIN_SECONDS) => {
     const startTime = getTime(startSample);
-    const elapsed = context.currentTime + SCHEDULING_MARGIN_SECONDS - startTime;
+    const elapsed = context.currentTime + marginSeconds - startTime;
     return (
       startTime +
       Math.max(Math.ceil(elapsed / WINDOW_SECONDS), 0) * WINDOW_SECONDS
     );
   };
+
+  // A change scheduled before a pending fade-in would be undone by it.
+  const getChangeTime = () => Math.max(getNextWindowTime(), fadeInTime);
 
   const loadPart = async (track, sample) => {
     const {wavBytes, peaks} = await engine.readTrackBlock({
@@ -84,15 +89,17 @@ export const createBlockStream = (
   /** Returns the time from which the block is heard. */
   const scheduleBlock = parts => {
     const startTime = getTime(nextSample);
-    const time = Math.max(startTime, getNextWindowTime());
+    const time = Math.max(startTime, getNextWindowTime(START_MARGIN_SECONDS));
+    const isFadedIn = nextSample === startSample || time > startTime;
     const block = createScheduledBlock(context, {parts, startTime, output});
     limiterGain = block.applyGains({
       trackGains: getTrackGains(settings),
       limiterGain,
       time,
-      isCrossfaded: nextSample === startSample || time > startTime,
+      isCrossfaded: isFadedIn,
     });
     block.start(time);
+    fadeInTime = isFadedIn ? time : fadeInTime;
     blocks.push(block);
     nextSample += BLOCK_SAMPLE_COUNT;
     if (nextSample >= getEndSample()) {
@@ -103,8 +110,10 @@ export const createBlockStream = (
 
   const start = firstParts => {
     originFrame ??=
-      Math.ceil((context.currentTime + START_MARGIN_SECONDS) * SAMPLE_RATE) -
-      startSample;
+      Math.ceil(
+        (context.currentTime + START_MARGIN_SECONDS + WINDOW_SECONDS) *
+          SAMPLE_RATE,
+      ) - startSample;
     return scheduleBlock(firstParts);
   };
 
@@ -131,6 +140,7 @@ export const createBlockStream = (
   const canUpdate = next =>
     next.music.uri === settings.music.uri &&
     next.voice?.uri === settings.voice?.uri &&
+    next.voice?.preset === settings.voice?.preset &&
     next.voiceDelayMs === settings.voiceDelayMs &&
     (getEndMs(next) === getEndMs(settings) ||
       Math.min(getEndMs(next), getEndMs(settings)) >
@@ -144,20 +154,23 @@ export const createBlockStream = (
     if (hasNewGains) {
       const change = {
         trackGains: getTrackGains(settings),
-        time: getNextWindowTime(),
-        isCrossfaded: true,
+        time: getChangeTime(),
       };
       limiterGain = 1;
       for (const block of blocks) {
-        limiterGain = block.applyGains({...change, limiterGain});
+        limiterGain = block.applyGains({
+          ...change,
+          limiterGain,
+          isCrossfaded: block.isAudibleAt(change.time),
+        });
       }
     }
   };
 
   /** Fades out from `time`; resolves once silent. */
-  const stop = async (time = getNextWindowTime()) => {
+  const stop = async (time = getChangeTime()) => {
     isStopped = true;
-    blocks.forEach(block => block.fadeOut(time));
+    blocks.forEach(block => block.stop(time));
     const remainingSeconds = time + CROSSFADE_SECONDS - context.currentTime;
     await new Promise(resolve => setTimeout(resolve, remainingSeconds * 1000));
     output.disconnect();
@@ -177,6 +190,7 @@ export const createBlockStream = (
     update,
     stop,
     getPositionMs,
+    getSettings: () => settings,
     getOriginFrame: () => originFrame,
   };
 };

@@ -66,16 +66,30 @@ export const createLiveMixer = ({createAudioContext, engine}) => {
     isSeekPending = cueMs !== requestedCueMs;
   };
 
+  // A track that has been replaced may be gone; only the current one's failure counts.
+  const handleFailure = (error, failedSettings) => {
+    if (isPlaying && failedSettings.music?.uri === settings.music?.uri) {
+      halt({error});
+    }
+  };
+
+  const applySettings = async () => {
+    if (!isPlaying || !settings.music) {
+      await closeAudio();
+    } else if (isSeekPending || !stream?.canUpdate(settings)) {
+      await replaceStream();
+    } else {
+      stream.update(settings);
+    }
+  };
+
   const reconcile = () =>
-    enqueue(async () => {
-      if (!isPlaying || !settings.music) {
-        await closeAudio();
-      } else if (isSeekPending || !stream?.canUpdate(settings)) {
-        await replaceStream();
-      } else {
-        stream.update(settings);
-      }
-    }).catch(error => isPlaying && halt({error}));
+    enqueue(() => {
+      const appliedSettings = settings;
+      return applySettings().catch(error =>
+        handleFailure(error, appliedSettings),
+      );
+    });
 
   const halt = details => {
     cueMs = getPositionMs();
@@ -93,7 +107,9 @@ export const createLiveMixer = ({createAudioContext, engine}) => {
     if (getPositionMs() >= getEndMs(settings)) {
       halt({hasEnded: true});
     } else {
-      current.advance().catch(error => current === stream && halt({error}));
+      current
+        .advance()
+        .catch(error => handleFailure(error, current.getSettings()));
     }
   };
 

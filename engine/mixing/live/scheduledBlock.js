@@ -29,6 +29,10 @@ export const createScheduledBlock = (context, {parts, startTime, output}) => {
     fadeNode.disconnect();
   };
 
+  const disconnect = () => branches.splice(0).forEach(disconnectBranch);
+
+  const isAudibleAt = time => startTime < time + CROSSFADE_SECONDS;
+
   const fadeOut = time => {
     const isSilent = branch => branch.silentTime < context.currentTime;
     branches.filter(isSilent).forEach(disconnectBranch);
@@ -65,7 +69,11 @@ export const createScheduledBlock = (context, {parts, startTime, output}) => {
       Math.round((curveTime - startTime) / WINDOW_SECONDS),
     );
     if (curve.length >= 2) {
-      fadeOut(time);
+      if (isCrossfaded) {
+        fadeOut(time);
+      } else {
+        disconnect();
+      }
       const fadeNode = context.createGain();
       if (isCrossfaded) {
         fadeNode.gain.value = 0;
@@ -74,6 +82,7 @@ export const createScheduledBlock = (context, {parts, startTime, output}) => {
       const trackNodes = sources.map((source, index) => {
         const node = context.createGain();
         const values = curve.map(gain => gain * trackGains[index]);
+        node.gain.value = values[0];
         node.gain.setValueCurveAtTime(values, curveTime, endTime - curveTime);
         source.connect(node);
         node.connect(fadeNode);
@@ -88,10 +97,11 @@ export const createScheduledBlock = (context, {parts, startTime, output}) => {
   return {
     endTime,
     applyGains,
-    fadeOut,
+    isAudibleAt,
+    stop: time => (isAudibleAt(time) ? fadeOut(time) : disconnect()),
     // A late block skips its beginning, so the clock never slips.
     start: time =>
       sources.forEach(source => source.start(time, time - startTime)),
-    disconnect: () => branches.splice(0).forEach(disconnectBranch),
+    disconnect,
   };
 };
