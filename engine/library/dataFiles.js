@@ -30,6 +30,15 @@ export const withTemporaryPath = async (runtime, callback) => {
   }
 };
 
+/** Renames first, so that a killed delete cannot leave half a directory. */
+export const removeAtomically = async (runtime, directory) => {
+  if (await runtime.files.exists(directory)) {
+    await withTemporaryPath(runtime, path =>
+      runtime.files.move(directory, path),
+    );
+  }
+};
+
 export const readFile = async ({files}, path) =>
   files.readBytes(path, 0, await files.getSize(path));
 

@@ -1,6 +1,7 @@
 import {
   createTemporaryPath,
   getUri,
+  removeAtomically,
   resolveUri,
   withTemporaryPath,
   writeNewTextFile,
@@ -46,8 +47,14 @@ export const storeExport = (runtime, {projectId, exportId, name}, render) =>
     return {...result, fileUri: getUri(runtime, `${exportPath}/${fileName}`)};
   });
 
+export const describeExport = async (runtime, ids) => {
+  const directory = getExportPath(runtime, ids);
+  const [{name, sizeBytes}] = await runtime.files.listDirectory(directory);
+  return {fileUri: getUri(runtime, `${directory}/${name}`), sizeBytes};
+};
+
 export const deleteExport = (runtime, ids) =>
-  runtime.files.remove(getExportPath(runtime, ids));
+  removeAtomically(runtime, getExportPath(runtime, ids));
 
 /** Writes text for the share sheet; the file lasts until the next start. */
 export const writeSharedText = async (runtime, {name, text}) => {

@@ -1,9 +1,13 @@
 import {measureRecordingMs} from '../media/probe.js';
-import {measureDirectoryBytes, resolveUri, TEMPORARY_URI} from './dataFiles.js';
-import {deleteExport, writeSharedText} from './exportFiles.js';
+import {
+  measureDirectoryBytes,
+  removeAtomically,
+  resolveUri,
+  TEMPORARY_URI,
+} from './dataFiles.js';
+import {deleteExport, describeExport, writeSharedText} from './exportFiles.js';
 import {
   createTakeUri,
-  deleteProjectFiles,
   importSong,
   listStoredProjects,
   measureProjectBytes,
@@ -24,6 +28,7 @@ export const createLibraryOperations = ({runtime, cache}) => {
     readSongInfo: projectId => readSongInfo(runtime, projectId),
     listStoredProjects: () => listStoredProjects(runtime),
     createTakeUri: request => createTakeUri(runtime, request),
+    describeExport: ids => describeExport(runtime, ids),
     writeSharedText: request => writeSharedText(runtime, request),
 
     /** 0 for a recording that stopped before it held any audio. */
@@ -50,7 +55,7 @@ export const createLibraryOperations = ({runtime, cache}) => {
 
     deleteProject: async projectId => {
       await cache.removeDerivedFrom(`${getProjectUri(projectId)}/`);
-      await deleteProjectFiles(runtime, projectId);
+      await removeAtomically(runtime, resolve(getProjectUri(projectId)));
     },
     deleteTake: async audioUri => {
       await cache.removeDerivedFrom(audioUri);

@@ -25,10 +25,25 @@ export const getProjectPath = (runtime, projectId) =>
 export const listNames = async (runtime, directory) =>
   (await runtime.files.listDirectory(directory)).map(entry => entry.name);
 
+const readStoredSong = async (runtime, directory) => {
+  try {
+    return JSON.parse(
+      utf8toString(await readFile(runtime, `${directory}/${SONG_INFO_NAME}`)),
+    ).song;
+  } catch {
+    // All of it but the name of the picked file can be read from the song again.
+    const names = await listNames(runtime, directory);
+    const sourceName = names.find(name => name.startsWith(getSourceName('')));
+    return probeSong(runtime, `${directory}/${sourceName}`, 'Recovered song');
+  }
+};
+
 /** What Import read from the song, with its `sourceUri`. */
 export const readSongInfo = async (runtime, projectId) => {
-  const path = `${getProjectPath(runtime, projectId)}/${SONG_INFO_NAME}`;
-  const {song} = JSON.parse(utf8toString(await readFile(runtime, path)));
+  const song = await readStoredSong(
+    runtime,
+    getProjectPath(runtime, projectId),
+  );
   const sourceName = getSourceName(song.sourceFormat);
   return {...song, sourceUri: `${getProjectUri(projectId)}/${sourceName}`};
 };
@@ -108,14 +123,4 @@ export const createTakeUri = async (
   const directoryUri = `${getProjectUri(projectId)}/${TAKES_NAME}`;
   await runtime.files.makeDirectory(resolveUri(runtime, directoryUri));
   return `${directoryUri}/${takeId}.${fileExtension}`;
-};
-
-/** Renames first, so that a killed delete cannot leave half a project. */
-export const deleteProjectFiles = async (runtime, projectId) => {
-  const directory = getProjectPath(runtime, projectId);
-  if (await runtime.files.exists(directory)) {
-    await withTemporaryPath(runtime, path =>
-      runtime.files.move(directory, path),
-    );
-  }
 };

@@ -92,7 +92,8 @@ export const probeSong = async (runtime, path, fileName) => {
   ]);
   const baseName = fileName.replace(/(.)\.\w{1,4}$/, '$1').normalize();
   return {
-    title: collapseWhitespace(title) || collapseWhitespace(baseName),
+    title:
+      collapseWhitespace(title) || collapseWhitespace(baseName) || 'Untitled',
     artist: collapseWhitespace(artist),
     durationMs,
     sourceFormat: SOURCE_FORMATS[container.format_name.split(',')[0]],

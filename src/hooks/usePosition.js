@@ -10,8 +10,8 @@ export const usePosition = (transport, select) => {
   const [value, setValue] = useState(readValue);
   const refresh = useEffectEvent(() => setValue(readValue()));
 
-  // After every render, since a seek or new lyrics can change it while paused.
-  useEffect(() => refresh());
+  // A seek or new lyrics can change it while paused; both give a new transport.
+  useEffect(() => refresh(), [transport]);
   useEffect(() => {
     if (!transport.isPlaying) {
       return undefined;

@@ -4,7 +4,10 @@ import {
   openSeededSong,
   seedLibrary,
 } from '../helpers/browserApp.js';
-import {captureOutput, installOutputCapture} from '../helpers/outputCapture.js';
+import {
+  captureOutput,
+  installOutputCapture,
+} from '../../dev/automation/outputCapture.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 import {writeFile} from '../helpers/workspace.js';
 import {measureTone} from '../../dev/automation/signals.js';

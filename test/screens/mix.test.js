@@ -11,7 +11,10 @@ import {
   sliceSeconds,
 } from '../../dev/automation/signals.js';
 import {MUSIC_HZ, openSeededSong} from '../helpers/browserApp.js';
-import {captureOutput, installOutputCapture} from '../helpers/outputCapture.js';
+import {
+  captureOutput,
+  installOutputCapture,
+} from '../../dev/automation/outputCapture.js';
 
 const VOICE_HZ = 100;
 const VOICE = createTone(20, VOICE_HZ, 0.2);

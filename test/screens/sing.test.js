@@ -1,7 +1,10 @@
 import {readAudio} from '../../dev/automation/audioFiles.js';
 import {measureTone, sliceSeconds} from '../../dev/automation/signals.js';
 import {GUIDE_HZ, MUSIC_HZ, openSeededSong} from '../helpers/browserApp.js';
-import {captureOutput, installOutputCapture} from '../helpers/outputCapture.js';
+import {
+  captureOutput,
+  installOutputCapture,
+} from '../../dev/automation/outputCapture.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 
 const hidePage = () => {

@@ -128,11 +128,19 @@ export const createBlockStream = (
       return;
     }
     isLoading = true;
-    const parts = await loadNextParts().finally(() => {
+    try {
+      const parts = await loadNextParts();
+      if (!isStopped) {
+        scheduleBlock(parts);
+      }
+    } catch (error) {
+      // A job that ends moves its stems, and the new track follows shortly, so a
+      // failed read is tried again until the scheduled audio runs out.
+      if (getTime(nextSample) <= context.currentTime) {
+        throw error;
+      }
+    } finally {
       isLoading = false;
-    });
-    if (!isStopped) {
-      scheduleBlock(parts);
     }
   };
 

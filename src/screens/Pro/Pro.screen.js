@@ -15,6 +15,7 @@ import {
   useOffers,
   usePurchases,
 } from '../../hooks/useEntitlement';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {formatDate} from '../../utils/clockText';
 import styles from './Pro.style';
 
@@ -26,6 +27,8 @@ const ProScreen = ({navigation, route}) => {
       navigation.goBack();
     }
   });
+  // There the plans come first, so that both show without scrolling.
+  const isShortScreen = useIsShortScreen();
   const [productType, setProductType] = useState('lifetime');
   const offer =
     offers?.find(item => item.productType === productType) ?? offers?.[0];
@@ -105,8 +108,9 @@ const ProScreen = ({navigation, route}) => {
         </Typography>
         <Typography color="inkSoft">Better exports, no ads</Typography>
       </View>
+      {isShortScreen && renderPlans()}
       <PerkList />
-      {renderPlans()}
+      {!isShortScreen && renderPlans()}
     </ScreenFrame>
   );
 };

@@ -1,6 +1,6 @@
 import {toEntitlementRecord} from '../../services/billingService';
 import {isProActive} from '../../utils/entitlementRules';
-import {selectIsOnline} from '../selectors';
+import {selectEntitlement, selectIsOnline} from '../selectors';
 import {setEntitlement} from '../slices/entitlement';
 
 /** Asks the store when online. A failed check leaves the cache as it is. */
@@ -8,8 +8,10 @@ export const refreshEntitlement =
   () =>
   async (dispatch, getState, {billing}) => {
     if (billing && selectIsOnline(getState())) {
+      const cached = selectEntitlement(getState());
       const result = await billing.getEntitlement().catch(() => null);
-      if (result) {
+      // A purchase that completed meanwhile is newer than this answer.
+      if (result && selectEntitlement(getState()) === cached) {
         dispatch(setEntitlement(toEntitlementRecord(result)));
       }
     }

@@ -1,4 +1,3 @@
-import uuid from 'react-native-uuid';
 import {EXPORT_SOURCE_TEXTS} from '../../constants/messages';
 import {showInterstitialSafely} from '../../services/adService';
 import {describeExportFile} from '../../services/fileService';
@@ -11,7 +10,12 @@ import {
   selectProject,
   selectTake,
 } from '../selectors';
-import {addExport, removeExport} from '../slices/exports';
+import {
+  addExport,
+  createExportId,
+  createExportItem,
+  removeExport,
+} from '../slices/exports';
 import {saveChange} from './records';
 
 const describeAudio = ({sourceKind, usesSongSetup}, project, take) => {
@@ -56,9 +60,9 @@ export const createExport =
     const take =
       sourceKind === 'mix' ? selectTake(getState(), request.takeId) : null;
     const {title, artist} = project;
-    const id = uuid.v4();
+    const id = createExportId(request);
 
-    const {fileUri, sizeBytes} = await engine.renderExport(
+    const file = await engine.renderExport(
       {
         ...describeAudio(request, project, take),
         projectId,
@@ -74,17 +78,7 @@ export const createExport =
       },
       options,
     );
-    const item = {
-      id,
-      projectId,
-      takeId: take?.id ?? null,
-      sourceKind,
-      format,
-      quality,
-      fileUri,
-      sizeBytes,
-      createdAt: new Date().toISOString(),
-    };
+    const item = createExportItem({...file, id, projectId, takeId: take?.id});
     try {
       await dispatch(saveChange(addExport(item)));
     } catch (error) {

@@ -8,11 +8,14 @@ import {saveChange} from './records';
 import {cancelSeparation} from './separation';
 
 export const registerProject = (projectId, song) => async dispatch => {
-  // Lyrics that the user stored outrank the tags when a project is recovered.
   const embedded = parseLyrics(song.embeddedLyrics ?? '');
   await dispatch(saveChange(addProject(createProject(projectId, song))));
+  // Lyrics that the user stored outrank the tags when a project is recovered.
   if (embedded.lines.length > 0 && !(await dispatch(loadLyrics(projectId)))) {
-    await dispatch(saveLyrics(projectId, {...embedded, source: 'manual'}));
+    // The song is imported even when its lyrics tag is too large to store.
+    await dispatch(
+      saveLyrics(projectId, {...embedded, source: 'manual'}),
+    ).catch(() => {});
   }
 };
 

@@ -1,6 +1,6 @@
 // The app can be killed between a file operation and the write of its record, so
-// each start compares the two. A song or take without a record gets one; its
-// files are never removed for lacking it.
+// each start compares the two. A song, take or export without a record gets one;
+// its files are never removed for lacking it.
 import {ProjectStatus} from '../../constants/statuses';
 import {
   selectExports,
@@ -9,7 +9,7 @@ import {
   selectTake,
   selectTakes,
 } from '../selectors';
-import {removeExport} from '../slices/exports';
+import {addExport, createExportItem, removeExport} from '../slices/exports';
 import {updateProject} from '../slices/projects';
 import {removeTake} from '../slices/takes';
 import {registerProject, removeProjectRecords} from './projects';
@@ -67,9 +67,9 @@ const reconcileExports =
     recordIds
       .filter(id => !exportIds.includes(id))
       .forEach(id => dispatch(removeExport(id)));
-    // Unlike a take, an export can be made again.
     for (const exportId of exportIds.filter(id => !recordIds.includes(id))) {
-      await engine.deleteExport({projectId, exportId});
+      const file = await engine.describeExport({projectId, exportId});
+      dispatch(addExport(createExportItem({...file, id: exportId, projectId})));
     }
   };
 

@@ -3,11 +3,12 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MOTION_DURATION_MS, spacing} from '../../../constants/tokens';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import {useSheetPresence} from '../../../hooks/useSheetPresence';
 import Typography from '../core/Typography';
 import styles from './style';
 
@@ -26,26 +27,9 @@ const SheetFrame = ({
   isFullHeight,
   children,
 }) => {
-  const sheetRef = useRef(null);
-  const isPresentedRef = useRef(false);
+  const presenceProps = useSheetPresence(isOpen, onClose);
   const insets = useSafeAreaInsets();
   useAndroidBack(isOpen, onClose);
-
-  useEffect(() => {
-    if (isOpen) {
-      sheetRef.current.present();
-    } else if (isPresentedRef.current) {
-      sheetRef.current.dismiss();
-    }
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
-
-  const handleDismiss = () => {
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
-  };
 
   const renderBackdrop = useCallback(
     props => (
@@ -87,7 +71,6 @@ const SheetFrame = ({
 
   return (
     <BottomSheetModal
-      ref={sheetRef}
       // Otherwise a screen reader treats the whole sheet as one control.
       accessible={false}
       accessibilityRole="none"
@@ -103,7 +86,7 @@ const SheetFrame = ({
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onDismiss={handleDismiss}>
+      {...presenceProps}>
       {isFullHeight ? (
         content
       ) : (

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {METHOD_LABELS} from '../../../../constants/messages';
 import {useBacking} from '../../../../hooks/useBacking';
 import {useLyrics} from '../../../../hooks/useLyrics';
 import {formatSetup} from '../../../../utils/numberText';
