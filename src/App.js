@@ -1,4 +1,4 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {PortalProvider} from '@gorhom/portal';
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -30,9 +30,9 @@ const App = ({services}) => (
         <StoreGate>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <BottomSheetModalProvider>
+              <PortalProvider>
                 <ScreenStack />
-              </BottomSheetModalProvider>
+              </PortalProvider>
               <ToastHost />
             </SafeAreaProvider>
           </GestureHandlerRootView>

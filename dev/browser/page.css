@@ -33,7 +33,7 @@ html {
 }
 #root {
   display: flex;
-  overflow: hidden;
+  overflow: clip;
   background: #000;
 }
 #root > p {

@@ -1,37 +1,36 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useId, useRef, useState} from 'react';
+import {MOTION_DURATION_MS} from '../constants/tokens';
 
 /**
- * The BottomSheetModal props that make it follow `isOpen`. Each animation ends
- * before the next starts: a sheet dismissed while it mounts stays open for good.
+ * Keeps a BottomSheet mounted while `isOpen` and as it slides away; each opening
+ * has a new `sheetKey`, and null means unmounted. BottomSheetModal is not used
+ * because it stays on screen when its closing animation is interrupted.
  */
 export const useSheetPresence = (isOpen, onClose) => {
   const sheetRef = useRef(null);
-  const [phase, setPhase] = useState('closed');
+  const sheetId = useId();
+  const [openCount, setOpenCount] = useState(0);
+
+  // The sheet reports its closing through the callback of an earlier render.
+  const closeHandlerRef = useRef(null);
+  useEffect(() => {
+    closeHandlerRef.current = isOpen ? onClose : null;
+  });
+  const handleClosed = useCallback(() => closeHandlerRef.current?.(), []);
 
   useEffect(() => {
-    if (phase === 'dismissedByUser') {
-      setPhase('closed');
-      if (isOpen) {
-        onClose();
-      }
-    } else if (isOpen && phase === 'closed') {
-      setPhase('opening');
-      sheetRef.current.present();
-    } else if (!isOpen && phase === 'open') {
-      setPhase('closing');
-      sheetRef.current.dismiss();
+    if (isOpen) {
+      setOpenCount(count => count + 1);
+      return undefined;
     }
-  }, [isOpen, onClose, phase]);
+    sheetRef.current?.close();
+    const timer = setTimeout(() => setOpenCount(0), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
 
   return {
-    ref: sheetRef,
-    onChange: index =>
-      setPhase(current =>
-        current === 'opening' && index >= 0 ? 'open' : current,
-      ),
-    onDismiss: () =>
-      setPhase(current =>
-        ['opening', 'open'].includes(current) ? 'dismissedByUser' : 'closed',
-      ),
+    sheetRef,
+    sheetKey: openCount > 0 ? `${sheetId}${openCount}` : null,
+    handleClosed,
   };
 };

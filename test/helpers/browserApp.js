@@ -20,6 +20,8 @@ export const MUSIC_HZ = 220;
 export const GUIDE_HZ = 3000;
 
 const FADER_INSET = 14;
+const INSTRUMENTAL_NAME = 'stems-1-fast/instrumental.wav';
+const libraryTemplates = {};
 const cleanUpTasks = [];
 let browser;
 let consoleErrors = [];
@@ -54,24 +56,47 @@ export const createSongFile = (seconds, tags) => {
   return songPath;
 };
 
+const writeProjectAudio = (dataDirectory, name, samples) => {
+  const filePath = path.join(dataDirectory, 'projects', 'song', name);
+  fs.mkdirSync(path.dirname(filePath), {recursive: true});
+  writeStem(filePath, samples);
+};
+
+const createLibraryTemplate = async (seconds, lyrics) => {
+  const {dataDirectory, importFile} = createWorkspace();
+  await importFile(createSongFile(seconds, lyrics && {lyrics}));
+  writeProjectAudio(
+    dataDirectory,
+    INSTRUMENTAL_NAME,
+    createTone(seconds, MUSIC_HZ, 0.3),
+  );
+  writeProjectAudio(
+    dataDirectory,
+    'stems-1-fast/vocals.wav',
+    createTone(seconds, GUIDE_HZ, 0.2),
+  );
+  return dataDirectory;
+};
+
 /** A library with one separated song whose stems and take are known signals. */
 export const seedLibrary = async ({
   seconds = 20,
-  music = createTone(seconds, MUSIC_HZ, 0.3),
-  voice,
   lyrics,
+  music,
+  voice,
 } = {}) => {
-  const {dataDirectory, importFile, resolve} = createWorkspace();
-  await importFile(createSongFile(seconds, lyrics && {lyrics}));
-  const signals = {
-    'stems-1-fast/instrumental.wav': music,
-    'stems-1-fast/vocals.wav': createTone(seconds, GUIDE_HZ, 0.2),
-    ...(voice && {'takes/take.wav': voice}),
-  };
-  for (const [name, samples] of Object.entries(signals)) {
-    const filePath = resolve(`projects/song/${name}`);
-    fs.mkdirSync(path.dirname(filePath), {recursive: true});
-    writeStem(filePath, samples);
+  const templateKey = `${seconds} ${lyrics}`;
+  libraryTemplates[templateKey] ??= await createLibraryTemplate(
+    seconds,
+    lyrics,
+  );
+  const dataDirectory = createDirectory();
+  fs.cpSync(libraryTemplates[templateKey], dataDirectory, {recursive: true});
+  if (music) {
+    writeProjectAudio(dataDirectory, INSTRUMENTAL_NAME, music);
+  }
+  if (voice) {
+    writeProjectAudio(dataDirectory, 'takes/take.wav', voice);
   }
   return dataDirectory;
 };

@@ -1,17 +1,19 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {readAudio, writeAudio} from '../../dev/automation/audioFiles.js';
-import {RAW_PCM_ARGS} from '../../engine/media/ffmpeg.js';
+import {getPcmBytes} from '../../engine/media/pcm.js';
 import {createWavHeader} from '../../engine/media/wavHeader.js';
-import {createPath, createWorkspace} from './workspace.js';
+import {createWorkspace} from './workspace.js';
+
+const {floor, round} = Math;
 
 export const writeStem = (filePath, samples) => {
-  const pcmBytes = fs.readFileSync(
-    writeAudio(createPath('pcm'), [samples, samples], RAW_PCM_ARGS),
+  const pcm = new Int16Array(2 * samples.length).map((_, index) =>
+    round(samples[floor(index / 2)] * 32767),
   );
   fs.writeFileSync(
     filePath,
-    Buffer.concat([createWavHeader(samples.length), pcmBytes]),
+    Buffer.concat([createWavHeader(samples.length), getPcmBytes(pcm)]),
   );
 };
 

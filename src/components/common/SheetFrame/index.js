@@ -1,8 +1,8 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {Portal} from '@gorhom/portal';
 import {useCallback} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -27,7 +27,7 @@ const SheetFrame = ({
   isFullHeight,
   children,
 }) => {
-  const presenceProps = useSheetPresence(isOpen, onClose);
+  const {sheetRef, sheetKey, handleClosed} = useSheetPresence(isOpen, onClose);
   const insets = useSafeAreaInsets();
   useAndroidBack(isOpen, onClose);
 
@@ -45,6 +45,10 @@ const SheetFrame = ({
     ),
     [isLocked],
   );
+
+  if (sheetKey === null) {
+    return null;
+  }
 
   const content = (
     <View
@@ -70,31 +74,34 @@ const SheetFrame = ({
   );
 
   return (
-    <BottomSheetModal
-      // Otherwise a screen reader treats the whole sheet as one control.
-      accessible={false}
-      accessibilityRole="none"
-      stackBehavior="push"
-      topInset={insets.top + spacing.sm}
-      snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
-      enableDynamicSizing={!isFullHeight}
-      enablePanDownToClose={!isLocked}
-      enableContentPanningGesture={false}
-      keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
-      keyboardBlurBehavior="restore"
-      animationConfigs={ANIMATION}
-      backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      {...presenceProps}>
-      {isFullHeight ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {content}
-        </BottomSheetScrollView>
-      )}
-    </BottomSheetModal>
+    <Portal>
+      <BottomSheet
+        key={sheetKey}
+        ref={sheetRef}
+        // Otherwise a screen reader treats the whole sheet as one control.
+        accessible={false}
+        accessibilityRole="none"
+        topInset={insets.top + spacing.sm}
+        snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+        enableDynamicSizing={!isFullHeight}
+        enablePanDownToClose={!isLocked}
+        enableContentPanningGesture={false}
+        keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        animationConfigs={ANIMATION}
+        backdropComponent={renderBackdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        onClose={handleClosed}>
+        {isFullHeight ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </Portal>
   );
 };
 
