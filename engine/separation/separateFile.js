@@ -18,8 +18,8 @@ const createChunkPipeline = ({decoder, model, firstIndex, concurrency}) => {
   let nextIndex = firstIndex;
   let isInputExhausted = false;
 
-  const startChunks = async () => {
-    while (!isInputExhausted && pendingChunks.length < concurrency) {
+  const startChunks = async count => {
+    while (!isInputExhausted && pendingChunks.length < count) {
       const position = nextIndex * STRIDE_SAMPLE_COUNT;
       const {pcm, isLast} = await decoder.read(position, CHUNK_SAMPLE_COUNT);
       if (pcm.length === 0) {
@@ -36,11 +36,12 @@ const createChunkPipeline = ({decoder, model, firstIndex, concurrency}) => {
   };
 
   return async signal => {
-    await startChunks();
+    // At first the decoder has a core to itself, so the first chunk comes sooner.
+    await startChunks(Math.max(concurrency - 1, 1));
     const {result, ...chunk} = pendingChunks.shift();
     const stems = await result;
     throwIfAborted(signal);
-    await startChunks();
+    await startChunks(concurrency);
     return {...chunk, stems};
   };
 };

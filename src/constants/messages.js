@@ -35,7 +35,7 @@ export const LOW_MEMORY_WARNING =
   'This phone has less than 4 GB of memory. High quality may run slowly or stop.';
 
 // What to do about an error, by its code.
-export const ERROR_ADVICE = {
+const ERROR_ADVICE = {
   storage: 'Your phone is out of storage. Free some space and try again.',
   memory: 'Your phone is low on memory. Close other apps and try again.',
   decode: 'The audio is damaged, protected or not MP3, M4A, WAV or FLAC.',

@@ -18,7 +18,7 @@ export const createFakeDevice = ({memoryMb = 6144, isOnline = true} = {}) => ({
 });
 
 /** An engine whose separation runs until the test calls `job.finish` or `job.fail`. */
-export const createFakeEngine = () => {
+const createFakeEngine = () => {
   const engine = {
     job: null,
     subscribeToProgress: listener => {

@@ -26,7 +26,6 @@ export const GLYPH_PATHS = {
   check: 'M5 12.5l4.5 4.5L19 7.5',
   close: 'M6 6l12 12M18 6L6 18',
   crown: 'M4 8l4.5 4L12 6l3.5 6L20 8l-1.7 9.5H5.7Z',
-  file: 'M6 3h8l5 5v13H6ZM13.5 3.5v5h5M9.5 13h6M9.5 17h4',
   forward: 'M9 5l7 7-7 7',
   gear: drawGear(),
   headphones:
@@ -44,7 +43,6 @@ export const GLYPH_PATHS = {
     2.5,
   )}`,
   pause: 'M7.5 6h2v12h-2ZM14.5 6h2v12h-2Z',
-  pencil: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19ZM14 6.5l3.5 3.5',
   play: 'M8.5 6l10 6-10 6Z',
   plus: 'M6 12h12M12 6v12',
   restart: 'M4.7 13.5A7.5 7.5 0 1 0 6.5 7L4.5 9M4.5 4.5V9H9',
