@@ -1,6 +1,5 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import {withTemporaryPath} from '../../engine/library/dataFiles.js';
 
 /** AsyncStorage's interface on a file per key, beside the audio. */
 export const createFileStorage = runtime => {
@@ -15,12 +14,13 @@ export const createFileStorage = runtime => {
         .catch(error =>
           error.code === 'ENOENT' ? null : Promise.reject(error),
         ),
-    setItem: (key, text) =>
-      withTemporaryPath(runtime, async temporaryPath => {
-        await fs.mkdir(directory, {recursive: true});
-        await fs.writeFile(temporaryPath, text);
-        await fs.rename(temporaryPath, getPath(key));
-      }),
+    setItem: async (key, text) => {
+      // Not in tmp/, which the app empties at start while it stores its settings.
+      const temporaryPath = `${getPath(key)}.tmp`;
+      await fs.mkdir(directory, {recursive: true});
+      await fs.writeFile(temporaryPath, text);
+      await fs.rename(temporaryPath, getPath(key));
+    },
     removeItem: key => fs.rm(getPath(key), {force: true}),
   };
 };
