@@ -8,6 +8,7 @@ import {
 import {deleteExport, describeExport, writeSharedText} from './exportFiles.js';
 import {
   createTakeUri,
+  getProjectPath,
   importSong,
   listStoredProjects,
   measureProjectBytes,
@@ -55,7 +56,7 @@ export const createLibraryOperations = ({runtime, cache}) => {
 
     deleteProject: async projectId => {
       await cache.removeDerivedFrom(`${getProjectUri(projectId)}/`);
-      await removeAtomically(runtime, resolve(getProjectUri(projectId)));
+      await removeAtomically(runtime, getProjectPath(runtime, projectId));
     },
     deleteTake: async audioUri => {
       await cache.removeDerivedFrom(audioUri);

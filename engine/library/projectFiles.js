@@ -38,14 +38,15 @@ const readStoredSong = async (runtime, directory) => {
   }
 };
 
+const addSourceUri = (projectId, song) => ({
+  ...song,
+  sourceUri: `${getProjectUri(projectId)}/${getSourceName(song.sourceFormat)}`,
+});
+
 /** What Import read from the song, with its `sourceUri`. */
 export const readSongInfo = async (runtime, projectId) => {
-  const song = await readStoredSong(
-    runtime,
-    getProjectPath(runtime, projectId),
-  );
-  const sourceName = getSourceName(song.sourceFormat);
-  return {...song, sourceUri: `${getProjectUri(projectId)}/${sourceName}`};
+  const directory = getProjectPath(runtime, projectId);
+  return addSourceUri(projectId, await readStoredSong(runtime, directory));
 };
 
 /**
@@ -71,7 +72,7 @@ export const importSong = async (runtime, {projectId, stagedUri, fileName}) => {
       await files.makeDirectory(resolveUri(runtime, PROJECTS_URI));
       await files.move(directory, getProjectPath(runtime, projectId));
     });
-    return await readSongInfo(runtime, projectId);
+    return addSourceUri(projectId, song);
   } finally {
     await files.remove(stagedPath);
   }

@@ -10,6 +10,8 @@ export const getProjectUri = projectId => `${PROJECTS_URI}/${projectId}`;
 
 export const getSourceName = sourceFormat => `source.${sourceFormat}`;
 
+export const getJobName = method => `${JOB_PREFIX}${method}`;
+
 export const getStemName = stem => `${stem}.wav`;
 
 export const createStemsName = (generation, method) =>

@@ -18,6 +18,7 @@ import {
 import {
   createStemsName,
   findLatestStems,
+  getJobName,
   getProjectUri,
   getStemName,
   JOB_PREFIX,
@@ -57,6 +58,9 @@ export const createProjectSeparator = (runtime, cache) => {
       getProjectPath(runtime, projectId),
       name => name.startsWith(prefix) && name !== keptName,
     );
+
+  const getJobPath = (projectId, method) =>
+    `${getProjectPath(runtime, projectId)}/${getJobName(method)}`;
 
   const readLatestStems = async projectId =>
     findLatestStems(
@@ -114,11 +118,10 @@ export const createProjectSeparator = (runtime, cache) => {
   };
 
   const runJob = async (projectId, method, signal) => {
-    const jobName = `${JOB_PREFIX}${method}`;
-    const jobDirectory = `${getProjectPath(runtime, projectId)}/${jobName}`;
+    const jobDirectory = getJobPath(projectId, method);
     try {
       const song = await readSongInfo(runtime, projectId);
-      await removeOtherEntries(projectId, JOB_PREFIX, jobName);
+      await removeOtherEntries(projectId, JOB_PREFIX, getJobName(method));
       await assertFreeSpace(runtime, song.durationMs, jobDirectory);
       const durationMs = await separateFile(
         runtime,
@@ -181,8 +184,7 @@ export const createProjectSeparator = (runtime, cache) => {
 
   /** After a kill: keeps the partial stems, from which Retry resumes. */
   const cleanUpInterruptedJob = async (projectId, method) => {
-    const jobUri = `${getProjectUri(projectId)}/${JOB_PREFIX}${method}`;
-    await files.remove(resolveUri(runtime, `${jobUri}/${SCRATCH_NAME}`));
+    await files.remove(`${getJobPath(projectId, method)}/${SCRATCH_NAME}`);
     await removeReplacedStems(projectId);
   };
 

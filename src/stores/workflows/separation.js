@@ -11,6 +11,7 @@ import {
 import {endJobs, startJob, updateJob} from '../slices/jobs';
 import {updateProject} from '../slices/projects';
 import {stopProjectPlayback} from './playback';
+import {saveChange} from './records';
 
 export const recordStems = (projectId, {method, instrumentalUri, vocalsUri}) =>
   updateProject({
@@ -41,12 +42,13 @@ const recordFailure = ({id}, {code}) =>
 
 const runJob =
   project =>
-  async (dispatch, getState, {engine, saveRecords}) => {
+  async (dispatch, getState, {engine}) => {
     const {id, method} = project;
     try {
       // Stored before any file is written, so that a kill reads as interrupted.
-      dispatch(updateProject({id, status: ProjectStatus.SEPARATING}));
-      await saveRecords();
+      await dispatch(
+        saveChange(updateProject({id, status: ProjectStatus.SEPARATING})),
+      );
       if (selectActiveJob(getState()).isCancelling) {
         return;
       }
